@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import type { IconName } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { SPACING } from '@/constants/theme';
+import { useMapHandoff } from '@/hooks/useMapHandoff';
+import type { Access, AccessKind } from '@/models/station';
+
+import { IconLabel } from './IconLabel';
+
+const ACCESS_ICONS: Record<AccessKind, IconName> = {
+  street: 'enter-outline',
+  lift: 'lift',
+  escalator: 'escalator',
+};
+
+/** Row for a `ListSection`. An entrance with coordinates has its own walking handoff. */
+export function EntranceRow({ access }: { access: Access }): ReactNode {
+  const { t } = useTranslation();
+  const openMapApp = useMapHandoff();
+  const { name, address, kind, stepFree, lat, lon } = access;
+  const fullName = address === null ? name : `${name}, ${address}`;
+  return (
+    <ListRow
+      title={name}
+      subtitle={address ?? undefined}
+      leading={<IconTile name={ACCESS_ICONS[kind]} tone={stepFree ? 'success' : 'accent'} />}
+      trailing={
+        lat !== null &&
+        lon !== null && (
+          <IconButton
+            icon="walk"
+            label={t('station.walkToEntrance', { name: fullName })}
+            colour="accent"
+            background="accentTint"
+            onPress={() => openMapApp('directions', { name: fullName, lat, lon })}
+          />
+        )
+      }
+    >
+      <View style={styles.attributes}>
+        <AppText variant="detail" colour="textSecondary">
+          {t(`station.accessKinds.${kind}`)}
+        </AppText>
+        {stepFree && <IconLabel icon="wheelchair" label={t('common.stepFree')} colour="success" />}
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  attributes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

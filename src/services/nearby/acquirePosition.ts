@@ -1,0 +1,54 @@
+import type { LocationPermission, LocationProvider, PositionFix } from '@/platform/appServices';
+
+const POSITION_TIMEOUT_MS = 10_000;
+
+/** `disabled`: location services are off. `unavailable`: a timeout or a provider error. */
+export type PositionFailure = 'denied' | 'disabled' | 'unavailable';
+
+export type PositionResult =
+  { status: 'located'; position: PositionFix } | { status: PositionFailure };
+
+async function readPosition(location: LocationProvider): Promise<PositionResult> {
+  return (await location.hasServicesEnabled())
+    ? { status: 'located', position: await location.getPosition() }
+    : { status: 'disabled' };
+}
+
+async function readPositionWithTimeout(location: LocationProvider): Promise<PositionResult> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<PositionResult>((resolve) => {
+    timer = setTimeout(() => resolve({ status: 'unavailable' }), POSITION_TIMEOUT_MS);
+  });
+  try {
+    return await Promise.race([readPosition(location), timeout]);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function resolvePermission(
+  location: LocationProvider,
+  canPrompt: boolean,
+): Promise<LocationPermission> {
+  // Android answers a repeated request for an approximate permission with an upgrade dialog.
+  const permission = await location.getPermission();
+  return permission !== 'granted' && canPrompt ? location.requestPermission() : permission;
+}
+
+/**
+ * Obtains the permission and one position fix. Never rejects. The timeout starts after the
+ * permission answer. With `canPrompt` false, a missing permission is reported without a prompt.
+ */
+export async function acquirePosition(
+  location: LocationProvider,
+  { canPrompt = true }: { canPrompt?: boolean } = {},
+): Promise<PositionResult> {
+  try {
+    const permission = await resolvePermission(location, canPrompt);
+    return permission === 'granted'
+      ? await readPositionWithTimeout(location)
+      : { status: 'denied' };
+  } catch {
+    return { status: 'unavailable' };
+  }
+}
