@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 const MIN_ROW_HEIGHT = 52;
 
 interface ListRowProps extends AccessibilityProps {
-  title: string;
+  title: string | ReactElement;
   subtitle?: string;
   leading?: ReactNode;
   /** Must not contain a control when `onPress` is set: screen readers skip nested controls. */
@@ -32,7 +32,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.textColumn}>
-        <AppText>{title}</AppText>
+        {typeof title === 'string' ? <AppText>{title}</AppText> : title}
         {subtitle !== undefined && (
           <AppText variant="detail" colour="textSecondary">
             {subtitle}
