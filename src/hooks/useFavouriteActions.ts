@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { useNetwork } from '@/contexts/networkContext';
+import { useServices } from '@/contexts/servicesContext';
 import { useFavouritesStore, useToastStore } from '@/contexts/storesContext';
 import { type Favourite, MAX_FAVOURITE_COUNT } from '@/models/favourite';
 import type { StationId } from '@/models/identifiers';
@@ -9,19 +11,26 @@ import type { InsertionStatus } from '@/stores/favouritesStore';
 
 interface FavouriteActions {
   addFavourite(stationId: StationId): void;
-  /** Offers Undo, which restores the position. */
-  removeFavourite(favourite: Favourite): void;
+  /** Offers Undo, which restores the position. Returns false when it could not be saved. */
+  removeFavourite(favourite: Favourite): boolean;
+  /** Announces the new position to screen readers. */
+  moveFavourite(favourite: Favourite, position: number): void;
+  /** Asks for confirmation first. */
+  clearFavourites(): Promise<void>;
 }
 
 /** Returns the favourite operations together with their feedback to the rider. */
 export function useFavouriteActions(): FavouriteActions {
   const { t } = useTranslation();
   const network = useNetwork();
+  const { requestConfirmation } = useServices();
   const showToast = useToastStore((state) => state.showToast);
   const dismissToast = useToastStore((state) => state.dismissToast);
   const addFavourite = useFavouritesStore((state) => state.addFavourite);
   const removeFavourite = useFavouritesStore((state) => state.removeFavourite);
   const restoreFavourite = useFavouritesStore((state) => state.restoreFavourite);
+  const moveFavourite = useFavouritesStore((state) => state.moveFavourite);
+  const clearFavourites = useFavouritesStore((state) => state.clearFavourites);
 
   function reportLimit(status: InsertionStatus): void {
     if (status === 'limit_reached') {
@@ -36,7 +45,8 @@ export function useFavouriteActions(): FavouriteActions {
       reportLimit(addFavourite(stationId));
     },
     removeFavourite: (favourite) => {
-      if (removeFavourite(favourite.stationId)) {
+      const isRemoved = removeFavourite(favourite.stationId);
+      if (isRemoved) {
         showToast({
           message: t('favourites.removed', { name: getFavouriteName(network, favourite) }),
           action: {
@@ -44,6 +54,28 @@ export function useFavouriteActions(): FavouriteActions {
             onPress: () => reportLimit(restoreFavourite(favourite)),
           },
         });
+      }
+      return isRemoved;
+    },
+    moveFavourite: (favourite, position) => {
+      if (moveFavourite(favourite.stationId, position)) {
+        AccessibilityInfo.announceForAccessibility(
+          t('favourites.moved', {
+            name: getFavouriteName(network, favourite),
+            position: position + 1,
+          }),
+        );
+      }
+    },
+    clearFavourites: async () => {
+      const isConfirmed = await requestConfirmation({
+        title: t('favourites.clear.title'),
+        message: t('favourites.clear.message'),
+        confirmLabel: t('favourites.clear.action'),
+        cancelLabel: t('common.cancel'),
+      });
+      if (isConfirmed) {
+        clearFavourites();
       }
     },
   };

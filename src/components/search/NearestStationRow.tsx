@@ -1,0 +1,55 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ActivityIndicator } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { useToastStore } from '@/contexts/storesContext';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useNearestStation } from '@/hooks/useNearestStation';
+import { useTheme } from '@/hooks/useTheme';
+import type { StationId } from '@/models/identifiers';
+import { formatDistance } from '@/utils/format';
+
+/** Asks for the position only when pressed. */
+export function NearestStationRow({
+  onSelect,
+}: {
+  onSelect(stationId: StationId): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const language = useLanguage();
+  const showToast = useToastStore((state) => state.showToast);
+  const { status, requestNearestStation } = useNearestStation(({ station, distanceMetres }) => {
+    const distance = formatDistance(distanceMetres, language);
+    showToast({ message: t('search.nearest.found', { station: station.name, distance }) });
+    onSelect(station.id);
+  });
+  const isLocating = status === 'locating';
+  const hasFailed = status !== 'idle' && !isLocating;
+  const statusText = isLocating ? t('nearby.locating') : t(`search.nearest.${status}`);
+
+  useEffect(() => {
+    if (status !== 'idle') {
+      AccessibilityInfo.announceForAccessibility(statusText);
+    }
+  }, [status, statusText]);
+
+  return (
+    <Card>
+      <ListRow
+        aria-label={`${t('search.nearest.title')}, ${statusText}`}
+        aria-busy={isLocating}
+        title={t('search.nearest.title')}
+        subtitle={statusText}
+        leading={
+          hasFailed ? <IconTile name="warning" tone="warning" /> : <IconTile name="navigate" />
+        }
+        trailing={isLocating && <ActivityIndicator aria-hidden color={colours.accent} />}
+        onPress={requestNearestStation}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import type { search as english } from '@/i18n/en/search';
+
+export const search: typeof english = {
+  modes: {
+    label: 'Tipo de búsqueda',
+    name: 'Por nombre',
+    line: 'Por línea',
+    favourites: 'Favoritas',
+  },
+  field: {
+    label: 'Buscar estaciones y lugares',
+    placeholder: 'Estación o lugar',
+    clear: 'Borrar la búsqueda',
+  },
+  prompt: {
+    title: 'Busca una estación',
+    message:
+      'Escribe al menos dos letras de una estación o de un lugar, como un museo, un parque o un estadio.',
+  },
+  noResults: {
+    title: 'No hay estaciones ni lugares con ese nombre',
+    message: 'Revisa cómo lo has escrito o prueba con una sola palabra.',
+  },
+  formerName: 'Antes {{name}}',
+  landmarkStation: 'A {{distance}} de {{station}}',
+  picker: {
+    titles: {
+      origin: 'Elige el origen',
+      destination: 'Elige el destino',
+      map: 'Busca en el plano',
+    },
+    recent: 'Recientes',
+  },
+  nearest: {
+    title: 'Estación más cercana',
+    idle: 'Usar mi ubicación',
+    denied: 'Permite el acceso a la ubicación en los ajustes del móvil o escribe una estación.',
+    disabled: 'La ubicación está desactivada. Actívala y toca para reintentar.',
+    unavailable: 'No se ha podido obtener tu ubicación. Toca para reintentar.',
+    found: '{{station}} es tu estación más cercana, a unos {{distance}}',
+  },
+  line: {
+    circular: 'Línea circular',
+    stationCount_one: '{{count}} estación',
+    stationCount_other: '{{count}} estaciones',
+    stepFreeCount: '{{count}} sin escalones',
+    changeOfTrain: 'Cambia de tren para seguir',
+    corridor: 'Pasillo a {{station}}',
+  },
+};
