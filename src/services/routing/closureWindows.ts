@@ -1,0 +1,101 @@
+import type { StationId } from '@/models/identifiers';
+import type { MetroNetwork } from '@/models/network';
+import type { RideStep, RouteResult } from '@/models/route';
+import type { ClockTime, Closure } from '@/models/schedule';
+import { appliesOnDate, getClosureStatus } from '@/services/schedule/closures';
+import { getServiceInstant, getServiceTime } from '@/services/schedule/serviceDay';
+import { getElapsedSeconds } from '@/services/schedule/zonedTime';
+
+import { getLegRides, type RideEdge, type RouteGraph } from './routeGraph';
+import { getRideSteps } from './routeSteps';
+
+/** Half-open interval, in seconds after the start of a trip, during which `closure` applies. */
+export interface ClosureWindow {
+  closure: Closure;
+  isConfirmed: boolean;
+  fromSeconds: number;
+  toSeconds: number;
+}
+
+/** Returns a window for each closure of the service day that holds `startAt`. */
+export function getClosureWindows(network: MetroNetwork, startAt: Date): ClosureWindow[] {
+  const { date } = getServiceTime(network, startAt);
+  const getOffsetSeconds = (time: ClockTime): number =>
+    getElapsedSeconds(startAt, getServiceInstant(network, date, time));
+  return network.closures
+    .filter((closure) => appliesOnDate(closure, date))
+    .map((closure) => ({
+      closure,
+      isConfirmed: getClosureStatus(closure, date) === 'announced',
+      fromSeconds: closure.fromTime ? getOffsetSeconds(closure.fromTime) : -Infinity,
+      toSeconds: closure.toTime ? getOffsetSeconds(closure.toTime) : Infinity,
+    }));
+}
+
+export function isStationClosed(
+  windows: readonly ClosureWindow[],
+  stationId: StationId,
+  seconds: number,
+): boolean {
+  return windows.some(
+    ({ closure, fromSeconds, toSeconds }) =>
+      closure.scope === 'station' &&
+      closure.stationIds.includes(stationId) &&
+      seconds >= fromSeconds &&
+      seconds < toSeconds,
+  );
+}
+
+function includesRide({ scope, lineId, stationIds }: Closure, { from, to }: RideEdge): boolean {
+  return (
+    lineId === from.lineId &&
+    (scope === 'line' ||
+      (stationIds.includes(from.station.id) && stationIds.includes(to.station.id)))
+  );
+}
+
+/** True when a closure applies during any part of a `ride` that starts at `startSeconds`. */
+export function isRideClosed(
+  windows: readonly ClosureWindow[],
+  ride: RideEdge,
+  startSeconds: number,
+): boolean {
+  return windows.some(
+    ({ closure, fromSeconds, toSeconds }) =>
+      startSeconds + ride.rideSeconds > fromSeconds &&
+      startSeconds < toSeconds &&
+      includesRide(closure, ride),
+  );
+}
+
+function isStepClosed(
+  graph: RouteGraph,
+  windows: readonly ClosureWindow[],
+  step: RideStep,
+): boolean {
+  const { stationIds } = step.leg;
+  let seconds = step.startSeconds;
+  for (const ride of getLegRides(graph, step.leg)) {
+    if (isRideClosed(windows, ride, seconds)) {
+      return true;
+    }
+    seconds += ride.rideSeconds;
+  }
+  return (
+    isStationClosed(windows, stationIds[0], step.startSeconds) ||
+    isStationClosed(windows, stationIds[stationIds.length - 1], step.endSeconds)
+  );
+}
+
+/** True when `route` uses a station or a segment while one of `windows` closes it. */
+export function isRouteClosed(
+  graph: RouteGraph,
+  windows: readonly ClosureWindow[],
+  route: RouteResult,
+): boolean {
+  return (
+    isStationClosed(windows, route.originId, 0) ||
+    isStationClosed(windows, route.destinationId, route.totalSeconds) ||
+    getRideSteps(route).some((step) => isStepClosed(graph, windows, step))
+  );
+}
