@@ -38,7 +38,10 @@ export function planTrip(network: MetroNetwork, query: TripQuery): TripPlan {
   }
   const search = createRouteSearch(network, query);
   if (query.stepFree && getInaccessibleEndpoints(network, search).length > 0) {
-    return { status: 'not_step_free', suggestions: getStepFreeSuggestions(network, search) };
+    const suggestions = getStepFreeSuggestions(network, search);
+    return suggestions.length > 0
+      ? { status: 'not_step_free', suggestions }
+      : { status: 'no_route', blockingClosures: [] };
   }
 
   const defaultCandidate = findDefaultCandidate(network, search);

@@ -42,13 +42,15 @@ export interface PathLabel {
  * last label of the cheapest path, or null when `rules` allow none.
  *
  * A transfer is relaxed together with the ride that follows it. A path therefore never chains two
- * walks, and never waits for a train that it does not board.
+ * walks, and never waits for a train that it does not board. Both directions share a node's label,
+ * which is exact as long as each interchange has a direct walk between every two of its platforms.
  */
 export function findShortestPath(
   graph: RouteGraph,
   { originId, destinationId }: TripEndpoints,
   { boardingPenaltySeconds, getWaitSeconds, canUseStation, canBoard, canRide }: PathRules,
 ): PathLabel | null {
+  const destination = getStationNodes(graph, destinationId)[0].station;
   const bestCosts = new Float64Array(graph.nodes.length).fill(Infinity);
   const queue = new FlatQueue<PathLabel>();
 
@@ -104,7 +106,7 @@ export function findShortestPath(
   function relaxWalk(previous: PathLabel | null, walk: WalkEdge): void {
     const node = walk.to;
     const arrivalSeconds = (previous?.arrivalSeconds ?? 0) + walk.walkSeconds;
-    if (node.station.id !== destinationId) {
+    if (node.station !== destination) {
       relaxBoardings(previous, walk, node, arrivalSeconds);
       return;
     }
@@ -142,7 +144,7 @@ export function findShortestPath(
         relaxRide(label, null, 0, ride, arrivalSeconds, label.boardingCount);
       }
     }
-    const isDestination = node.station.id === destinationId;
+    const isDestination = node.station === destination;
     if ((isDestination || node.walks.length > 0) && canUseStation(node.station, arrivalSeconds)) {
       if (isDestination) {
         return label;
