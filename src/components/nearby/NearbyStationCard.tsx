@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
@@ -9,9 +7,10 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { LineBadgeList } from '@/components/common/LineBadgeList';
 import { SPACING } from '@/constants/theme';
-import { useDescribeLines } from '@/hooks/useDescribeLines';
+import { useDescribeStation } from '@/hooks/useDescribeStation';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useOpenStationDetail } from '@/hooks/useOpenStationDetail';
 import type { NearbyStation } from '@/services/nearby/nearbyStations';
 import { isStepFree } from '@/services/network/networkQueries';
 import { formatDistance } from '@/utils/format';
@@ -19,24 +18,17 @@ import { formatDistance } from '@/utils/format';
 import { NearbyStationActions } from './NearbyStationActions';
 
 export function NearbyStationCard({ station, distanceMetres }: NearbyStation): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const describeLines = useDescribeLines();
+  const openStationDetail = useOpenStationDetail();
+  const describeStation = useDescribeStation();
   const isLargeText = useIsLargeText();
   const distance = formatDistance(distanceMetres, useLanguage());
-  const labelParts = [
-    station.name,
-    distance,
-    describeLines(station.lineIds),
-    isStepFree(station) && t('common.stepFree'),
-  ];
   return (
     <Card>
       <AppPressable
         testID="nearby-station"
-        aria-label={labelParts.filter(Boolean).join(', ')}
+        aria-label={describeStation(station, [distance])}
         style={[styles.summary, !isLargeText && styles.summaryRow]}
-        onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}
+        onPress={() => openStationDetail(station.id)}
       >
         <View style={styles.identity}>
           <AppText variant="subheading">{station.name}</AppText>

@@ -4,29 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { CalendarDate, Closure } from '@/models/schedule';
+import { getClosureStatus } from '@/services/schedule/closures';
 import { formatDate } from '@/utils/format';
 
 import { IconLabel } from './IconLabel';
 
 interface ClosureBannerProps {
   closure: Closure;
-  /** Service date on which `closure` is upcoming, active or unconfirmed. */
+  /** Service date on which the status is evaluated. */
   date: CalendarDate;
   /** Replaces the title that names the closure's status. */
   title?: string;
 }
 
-function getStatus(closure: Closure, date: CalendarDate): 'upcoming' | 'active' | 'unconfirmed' {
-  if (date < closure.startDate) {
-    return 'upcoming';
-  }
-  return date > closure.endDate ? 'unconfirmed' : 'active';
-}
-
+/** Renders nothing for a closure that has ended on `date`. */
 export function ClosureBanner({ closure, date, title }: ClosureBannerProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const status = getStatus(closure, date);
+  const status = getClosureStatus(closure, date);
+  if (status === 'ended') {
+    return null;
+  }
   const isSingleDay = closure.startDate === closure.endDate && status !== 'unconfirmed';
   const period = t(`station.closure.periods.${isSingleDay ? 'singleDay' : status}`, {
     startDate: formatDate(closure.startDate, language),

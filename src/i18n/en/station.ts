@@ -4,22 +4,16 @@ export const station = {
   services: 'Services',
   entrances: 'Entrances',
   connections: 'Connections',
-  towards: 'Towards {{name}}',
-  platform: 'Platform {{number}} · next stop {{name}}',
-  headway: 'Every {{minutes}} min',
-  noTrains: 'No trains now',
-  headwayNote: 'Scheduled intervals at this time of day.',
-  corridor: 'Linked by a corridor · about {{minutes}} min on foot',
+  lineWithHeadway: '{{line}} · every {{interval}}',
+  corridor: 'Corridor to {{name}}',
+  corridorWalk: 'About {{duration}} on foot',
   noEntrances: 'No entrances are listed for this stop. Walk there takes you to the stop itself.',
-  busNote: 'Buses that stop within a short walk.',
   walkToEntrance: 'Walk to the entrance {{name}}',
   notStepFree: 'Not listed as step-free',
   unconfirmedLifts: {
     title: 'Some lifts are unconfirmed',
     message: 'Lifts may not reach every platform. Check before you travel if you need one.',
   },
-  airportSupplement:
-    'Entering or leaving here costs a {{price}} airport supplement on single and 10-trip tickets.',
   toiletsInInterchange: 'Toilets in the interchange',
   features: {
     step_free: 'Step-free',
@@ -49,12 +43,12 @@ export const station = {
   connectionModes: { airport: 'Airport', rail: 'Trains', bus: 'Buses', coach: 'Coaches' },
   closure: {
     titles: {
-      active: 'Closure',
+      announced: 'Closure',
       upcoming: 'Planned closure',
       unconfirmed: 'May still be closed',
     },
     periods: {
-      active: 'Until {{endDate}}.',
+      announced: 'Until {{endDate}}.',
       singleDay: 'On {{endDate}}.',
       upcoming: 'From {{startDate}} to {{endDate}}.',
       unconfirmed: 'Announced until {{endDate}}; the reopening is unconfirmed.',

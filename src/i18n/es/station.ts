@@ -6,15 +6,11 @@ export const station: typeof english = {
   services: 'Servicios',
   entrances: 'Accesos',
   connections: 'Conexiones',
-  towards: 'Dirección {{name}}',
-  platform: 'Andén {{number}} · próxima parada {{name}}',
-  headway: 'Cada {{minutes}} min',
-  noTrains: 'Sin trenes ahora',
-  headwayNote: 'Frecuencias programadas a esta hora.',
-  corridor: 'Unida por un pasillo · unos {{minutes}} min a pie',
+  lineWithHeadway: '{{line}} · cada {{interval}}',
+  corridor: 'Pasillo a {{name}}',
+  corridorWalk: 'Unos {{duration}} a pie',
   noEntrances:
     'No consta ningún acceso para esta parada. «Ir a pie» te lleva hasta la propia parada.',
-  busNote: 'Autobuses con parada a pocos pasos.',
   walkToEntrance: 'Ir a pie al acceso {{name}}',
   notStepFree: 'No consta como accesible',
   unconfirmedLifts: {
@@ -22,8 +18,6 @@ export const station: typeof english = {
     message:
       'Puede que no lleguen a todos los andenes. Si los necesitas, compruébalo antes de viajar.',
   },
-  airportSupplement:
-    'Entrar o salir aquí tiene un suplemento de aeropuerto de {{price}} con billetes sencillos y de 10 viajes.',
   toiletsInInterchange: 'Aseos en el intercambiador',
   features: {
     step_free: 'Sin escalones',
@@ -53,12 +47,12 @@ export const station: typeof english = {
   connectionModes: { airport: 'Aeropuerto', rail: 'Trenes', bus: 'Autobuses', coach: 'Autocares' },
   closure: {
     titles: {
-      active: 'Cierre',
+      announced: 'Cierre',
       upcoming: 'Cierre previsto',
       unconfirmed: 'El cierre puede seguir vigente',
     },
     periods: {
-      active: 'Hasta el {{endDate}}.',
+      announced: 'Hasta el {{endDate}}.',
       singleDay: 'El {{endDate}}.',
       upcoming: 'Del {{startDate}} al {{endDate}}.',
       unconfirmed: 'Anunciado hasta el {{endDate}}; la reapertura no está confirmada.',

@@ -1,0 +1,48 @@
+import { containsServiceTime, formatHeadway, mergeEqualBands } from '@/services/info/headwayBands';
+import { getServiceMinutes } from '@/services/schedule/serviceDay';
+
+function createBand(fromTime, toTime, minutes) {
+  return Object.freeze({ lineId: '1', dayType: 'weekday', fromTime, toTime, minutes });
+}
+
+describe('mergeEqualBands', () => {
+  test('joins contiguous bands with the same headway', () => {
+    const bands = [
+      createBand('21:00', '22:00', 5),
+      createBand('22:00', '00:00', 7.5),
+      createBand('00:00', '02:00', 7.5),
+    ];
+
+    expect(mergeEqualBands(bands)).toEqual([bands[0], createBand('22:00', '02:00', 7.5)]);
+  });
+
+  test('keeps bands with a gap between them apart', () => {
+    const bands = [createBand('06:00', '07:00', 5), createBand('08:00', '09:00', 5)];
+
+    expect(mergeEqualBands(bands)).toEqual(bands);
+  });
+});
+
+test.each([
+  ['weekday', '22:59', false],
+  ['weekday', '23:00', true],
+  ['weekday', '00:30', true],
+  ['weekday', '01:00', false],
+  ['friday', '23:30', false],
+])(
+  'containsServiceTime for a weekday band from 23:00 to 01:00 on %s at %s is %s',
+  (dayType, time, expected) => {
+    const serviceTime = { date: '2027-01-12', dayType, minutes: getServiceMinutes(time) };
+
+    expect(containsServiceTime(createBand('23:00', '01:00', 5), serviceTime)).toBe(expected);
+  },
+);
+
+test.each([
+  [5, 'en', '5'],
+  [3.5, 'en', '3.5'],
+  [3.5, 'es', '3,5'],
+  [6.98, 'en', '7'],
+])('formatHeadway formats %d in %s as %s minutes', (minutes, language, expectedNumber) => {
+  expect(formatHeadway(minutes, language)).toBe(`${expectedNumber}\u00A0min`);
+});
