@@ -64,8 +64,8 @@ const DAY_TYPE = defineEnum(DAY_TYPES);
 const ORDINAL = defineInteger(0, 10_000);
 const LATITUDE = defineReal(-90, 90);
 const LONGITUDE = defineReal(-180, 180);
-const MAP_COORDINATE = defineReal(0, 100_000);
-const MAP_LENGTH = defineReal(1, 100_000);
+const MAP_COORDINATE = defineReal(0, 1_000_000);
+const MAP_LENGTH = defineReal(1, 1_000_000);
 
 /** The only declaration of each table: its columns, valid values, key and references. */
 export const TABLES: Record<keyof Dataset, Table> = {
