@@ -1,0 +1,4 @@
+/** Returns the multiple of `step` nearest to `value`. */
+export function roundToStep(value: number, step: number): number {
+  return Math.round(value / step) * step;
+}

@@ -1,0 +1,19 @@
+import * as v from 'valibot';
+
+/** Creates a string schema whose error message states `expectedFormat` instead of `pattern`. */
+export function createPatternSchema(
+  pattern: RegExp,
+  expectedFormat: string,
+): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.regex(pattern, (issue) => `Expected ${expectedFormat} but received ${issue.received}`),
+  );
+}
+
+export const textSchema = createPatternSchema(/^[^\p{Cc}\uFFFD]+$/u, 'one line of text');
+export const textListSchema = v.array(textSchema);
+export const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+export const latitudeSchema = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
+export const longitudeSchema = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
