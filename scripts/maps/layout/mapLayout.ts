@@ -1,0 +1,59 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { StationId } from '@/models/identifiers';
+import type { Box, MapStyleId, Point } from '@/models/map';
+
+const LAYOUT_DIRECTORY = path.join(__dirname, '../../../data/maps');
+
+export type CoordinatePair = [x: number, y: number];
+
+/** A node with a `stationId` is a stop; any other node is a bend. */
+export interface LayoutNode extends Point {
+  stationId?: StationId;
+}
+
+export interface LayoutLabel {
+  /** Station name with `\n` at its line breaks. */
+  text: string;
+  align: 'start' | 'middle' | 'end';
+  box: Box;
+}
+
+/** Centre of a badge. `lineId` is the line's short name. */
+export interface LayoutBadge extends Point {
+  lineId: string;
+}
+
+/** Sizes in map units. */
+export interface LayoutMetrics {
+  fontSize: number;
+  strokeWidth: number;
+  stopRadius: number;
+  interchangeRadius: number;
+}
+
+/** Contents of `data/maps/<styleId>-layout.json`. */
+export interface MapLayout extends LayoutMetrics {
+  styleId: MapStyleId;
+  width: number;
+  height: number;
+  cornerRadius: number;
+  defaultCentre: Point;
+  /** Top left corner of the legend. */
+  legend: Point;
+  /** Nodes in path order, by line short name. A loop repeats its first stop. */
+  lines: Record<string, LayoutNode[]>;
+  labels: Record<StationId, LayoutLabel>;
+  lineBadges: LayoutBadge[];
+  corridors: { stationIds: [StationId, StationId]; points: CoordinatePair[] }[];
+  river?: CoordinatePair[];
+}
+
+export function getLayoutPath(styleId: MapStyleId): string {
+  return path.join(LAYOUT_DIRECTORY, `${styleId}-layout.json`);
+}
+
+export function readLayout(styleId: MapStyleId): MapLayout {
+  return JSON.parse(readFileSync(getLayoutPath(styleId), 'utf8'));
+}

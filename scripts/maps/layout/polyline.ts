@@ -1,0 +1,52 @@
+import type { Box, Point } from '@/models/map';
+import { getDistance } from '@/services/map/boxGeometry';
+
+import type { CoordinatePair } from './mapLayout';
+
+const COORDINATE_PRECISION = 10;
+
+export function roundCoordinate(value: number): number {
+  return Math.round(value * COORDINATE_PRECISION) / COORDINATE_PRECISION;
+}
+
+export function toCoordinatePair({ x, y }: Point): CoordinatePair {
+  return [roundCoordinate(x), roundCoordinate(y)];
+}
+
+export function toPoint([x, y]: CoordinatePair): Point {
+  return { x, y };
+}
+
+export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
+export function getMeanPoint(points: readonly Point[]): Point {
+  return {
+    x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
+    y: points.reduce((sum, point) => sum + point.y, 0) / points.length,
+  };
+}
+
+export function createCentredBox(centre: Point, w: number, h: number = w): Box {
+  return { x: centre.x - w / 2, y: centre.y - h / 2, w, h };
+}
+
+/** Returns points at intervals of `spacing` along the polyline, including both of its ends. */
+export function resamplePolyline(points: readonly Point[], spacing: number): Point[] {
+  const samples: Point[] = [];
+  let offset = 0;
+  for (let index = 1; index < points.length; index++) {
+    const length = getDistance(points[index - 1], points[index]);
+    for (; offset < length; offset += spacing) {
+      samples.push(interpolatePoint(points[index - 1], points[index], offset / length));
+    }
+    offset -= length;
+  }
+  return [...samples, points[points.length - 1]];
+}
+
+export function findNearestIndex(points: readonly Point[], target: Point): number {
+  const distances = points.map((point) => getDistance(point, target));
+  return distances.indexOf(Math.min(...distances));
+}
