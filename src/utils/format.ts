@@ -3,7 +3,7 @@ import type { CalendarDate } from '@/models/schedule';
 
 const METRES_PER_KILOMETRE = 1000;
 const MINUTES_PER_HOUR = 60;
-const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' };
+export const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' };
 
 const DATE_STYLES = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
