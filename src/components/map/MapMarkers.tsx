@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { MAX_CHROME_FONT_SCALE, RADII, SHADOWS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useNetwork } from '@/contexts/networkContext';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { Point } from '@/models/map';
+import { expandBox } from '@/services/map/boxGeometry';
+import type { Camera } from '@/services/map/camera';
+import { isLabelReadable, type MapMarker, MARKER_BOXES } from '@/services/map/mapMarkers';
+import { positionNameTags } from '@/services/map/nameTagLayout';
+import { getStation } from '@/services/network/networkQueries';
+
+import { MapAnchor } from './MapAnchor';
+import type { MapLayerProps } from './mapLayerProps';
+import { MapText } from './MapText';
+import { MarkerSymbol } from './MarkerSymbol';
+
+/** Upper estimate of a name's mean character width, in ems. */
+const CHARACTER_WIDTH = 0.62;
+
+/** By horizontal side. A tag that is narrower than its estimate stays next to its marker. */
+const TAG_ALIGNMENTS = { '-1': 'flex-end', 0: 'center', 1: 'flex-start' } as const;
+
+interface MapMarkersProps extends MapLayerProps {
+  /** The camera for which the name tags are laid out. */
+  snapshot: Camera;
+  markers: readonly MapMarker[];
+  /** Map points that the name tags should not hide. */
+  pathPoints?: readonly Point[];
+}
+
+/** Draws `markers`, each with a name tag where the image's own label cannot be read. */
+export function MapMarkers({
+  scene,
+  camera: { liveCamera },
+  snapshot,
+  markers,
+  pathPoints = [],
+}: MapMarkersProps): ReactNode {
+  const styles = useStyles();
+  const network = useNetwork();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
+  const { fontSize, lineHeight } = TYPOGRAPHY.caption;
+  const { width, height } = scene.viewport;
+  const getName = (marker: MapMarker): string => getStation(network, marker.stationId).name;
+
+  const tags = positionNameTags(
+    markers
+      .filter((marker) => !isLabelReadable(scene, marker, snapshot.scale))
+      .map((marker) => ({
+        marker,
+        width: getName(marker).length * CHARACTER_WIDTH * fontSize * fontScale + 2 * SPACING.sm,
+        height: lineHeight * fontScale + 2 * SPACING.xxs,
+      })),
+    {
+      camera: snapshot,
+      screenBox: expandBox({ x: -width / 2, y: -height / 2, w: width, h: height }, -SPACING.xs),
+      markers,
+      pathPoints,
+    },
+  );
+
+  return (
+    <>
+      {markers.map(
+        ({ kind, point }) =>
+          kind !== 'transfer' && (
+            <MapAnchor
+              key={kind}
+              testID={`map-marker-${kind}`}
+              liveCamera={liveCamera}
+              point={point}
+              box={MARKER_BOXES[kind]}
+            >
+              <MarkerSymbol kind={kind} />
+            </MapAnchor>
+          ),
+      )}
+      {tags.map(({ marker, box, horizontalSide }) => (
+        <MapAnchor
+          key={`${marker.kind}/${marker.stationId}`}
+          liveCamera={liveCamera}
+          point={marker.point}
+          box={box}
+          style={[styles.tagSlot, { justifyContent: TAG_ALIGNMENTS[horizontalSide] }]}
+        >
+          <View testID="map-name-tag" style={styles.tag}>
+            <MapText variant="caption" colour="surface">
+              {getName(marker)}
+            </MapText>
+          </View>
+        </MapAnchor>
+      ))}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colours }) => ({
+  tagSlot: { flexDirection: 'row', alignItems: 'center' },
+  tag: {
+    paddingHorizontal: SPACING.xs + SPACING.xxs,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADII.badge,
+    backgroundColor: colours.text,
+    boxShadow: SHADOWS.low,
+  },
+}));
