@@ -13,17 +13,21 @@ export function getMadridClockTime(instant) {
   return getZonedDateTime(instant, TIME_ZONE).time;
 }
 
-/** Plans a trip that departs on a Tuesday at 08:00, unless `departure` gives a Madrid time. */
-export function queryTrip(network, originId, destinationId, options = {}) {
+/** Builds a query that departs on a Tuesday at 08:00, unless `departure` gives a Madrid time. */
+export function createQuery(originId, destinationId, options = {}) {
   const { departure = '2027-01-12T08:00', ...queryOverrides } = options;
-  return planTrip(network, {
+  return {
     originId,
     destinationId,
     departAt: parseMadridTime(departure),
     stepFree: false,
     excludedLineIds: [],
     ...queryOverrides,
-  });
+  };
+}
+
+export function queryTrip(network, originId, destinationId, options) {
+  return planTrip(network, createQuery(originId, destinationId, options));
 }
 
 /** Returns the default route of `queryTrip`. */
