@@ -6,8 +6,8 @@ import type { CuratedData } from './curatedData';
 import type { ImportedEntrance } from './importedData';
 
 /**
- * Joins imported and curated entrances. No entrance is step-free at a station that is not,
- * because its lift or ramp does not reach the platforms.
+ * Joins imported and curated entrances. The only entrance of a step-free station is step-free.
+ * A station that is not step-free has no step-free entrance, even where it has a street lift.
  */
 export function buildAccesses(
   stations: readonly Station[],
@@ -24,11 +24,12 @@ export function buildAccesses(
     lon: null,
   }));
   const entrancesByStationId = groupBy([...entrances, ...lifts], (entrance) => entrance.stationId);
-  return stations.flatMap((station) =>
-    (entrancesByStationId.get(station.id) ?? []).map((entrance, index) => ({
+  return stations.flatMap((station) => {
+    const stationEntrances = entrancesByStationId.get(station.id) ?? [];
+    return stationEntrances.map((entrance, index) => ({
       id: `${station.id}-${index + 1}`,
       ...entrance,
-      stepFree: entrance.stepFree && isStepFree(station),
-    })),
-  );
+      stepFree: isStepFree(station) && (entrance.stepFree || stationEntrances.length === 1),
+    }));
+  });
 }

@@ -14,12 +14,12 @@ export function readTextFile(filePath: string): string {
   return new TextDecoder().decode(bytes).normalize('NFC').replaceAll('\u00A0', ' ');
 }
 
-/** Runs `parse`, and rethrows its error as one line that starts with `filePath`. */
-export function prefixErrors<Result>(filePath: string, parse: () => Result): Result {
+/** Runs `action`, and rethrows its error as one line that starts with `location`. */
+export function prefixErrors<Result>(location: string, action: () => Result): Result {
   try {
-    return parse();
+    return action();
   } catch (error) {
-    throw new Error(`${filePath}: ${(error as Error).message.replace(/\s+/g, ' ')}`, {
+    throw new Error(`${location}: ${(error as Error).message.replace(/\s+/g, ' ')}`, {
       cause: error,
     });
   }

@@ -15,5 +15,7 @@ export function createPatternSchema(
 export const textSchema = createPatternSchema(/^[^\p{Cc}\uFFFD]+$/u, 'one line of text');
 export const textListSchema = v.array(textSchema);
 export const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
-export const latitudeSchema = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
-export const longitudeSchema = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
+
+/** Bounds around the Madrid region, which reject swapped, unsigned and zero coordinates. */
+export const latitudeSchema = v.pipe(v.number(), v.minValue(39), v.maxValue(42));
+export const longitudeSchema = v.pipe(v.number(), v.minValue(-6), v.maxValue(-2));

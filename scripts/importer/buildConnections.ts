@@ -20,7 +20,12 @@ interface ConnectionSources {
 type ModeRoutes = OperatorDetails['connections'];
 
 const BUS_STOP_RADIUS_METRES = 200;
-const RAIL_STATION_RADIUS_METRES = 400;
+
+/** A connection that the operator lists may use a long corridor. */
+const LISTED_RAIL_RADIUS_METRES = 400;
+
+/** Applies to light rail stops, for which the operator lists no connections. */
+const INFERRED_RAIL_RADIUS_METRES = 200;
 
 /** `001` and `1` are different routes with the same numeric value. */
 function compareRoutes(first: string, second: string): number {
@@ -39,13 +44,13 @@ function findBusRoutes(station: MappedStation, sources: ConnectionSources): Mode
     .map((stop) => ({ mode: 'bus', routes: stop.routes }));
 }
 
-/** Proximity alone implies a connection only where the operator publishes no list. */
 function findRailRoutes(station: MappedStation, sources: ConnectionSources): ModeRoutes {
   const details = sources.detailsByStationId.get(station.id);
   if (details && !details.connections.some((connection) => connection.mode === 'rail')) {
     return [];
   }
-  const railStation = findNearestPoint(station, sources.railStations, RAIL_STATION_RADIUS_METRES);
+  const radiusMetres = details ? LISTED_RAIL_RADIUS_METRES : INFERRED_RAIL_RADIUS_METRES;
+  const railStation = findNearestPoint(station, sources.railStations, radiusMetres);
   return railStation ? [{ mode: 'rail', routes: railStation.routes }] : [];
 }
 

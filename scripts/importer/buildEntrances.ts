@@ -10,7 +10,6 @@ export interface SourceEntrance {
   name: string;
   street: string;
   houseNumber: string | null;
-  isUnderground: boolean;
   isLift: boolean;
   isStepFree: boolean;
   position: Coordinates | null;
@@ -55,21 +54,12 @@ function buildEntrance(source: SourceEntrance, replacements: Replacements): Impo
   };
 }
 
-/**
- * Returns sorted entrances with display names, without rows that would read the same.
- * Underground links (to trains, shops or car parks) remain only at a station with no other entrance.
- */
+/** Returns sorted entrances with display names, without rows that would read the same. */
 export function buildEntrances(
   sources: readonly SourceEntrance[],
   replacements: Replacements,
 ): ImportedEntrance[] {
-  const stationIdsWithStreetEntrance = new Set(
-    sources.filter((source) => !source.isUnderground).map((source) => source.stationId),
-  );
   const entrances = sources
-    .filter(
-      (source) => !source.isUnderground || !stationIdsWithStreetEntrance.has(source.stationId),
-    )
     .map((source) => buildEntrance(source, replacements))
     .sort((first, second) => compareText(JSON.stringify(first), JSON.stringify(second)));
   const duplicateGroups = groupBy(entrances, ({ stationId, name, address, kind, stepFree }) =>

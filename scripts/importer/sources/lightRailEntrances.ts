@@ -38,7 +38,6 @@ export function readLightRailEntrances(
       name: row.stop_name,
       street: row.stop_desc.replace(HOUSE_NUMBER_PATTERN, ''),
       houseNumber: HOUSE_NUMBER_PATTERN.exec(row.stop_desc)?.slice(1).join('') || null,
-      isUnderground: false,
       isLift,
       isStepFree: isLift,
       position: { lat: row.stop_lat, lon: row.stop_lon },

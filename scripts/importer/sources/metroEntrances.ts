@@ -13,7 +13,7 @@ const ACCESS_CODES = { lift: 'A', level: 'S', ramp: 'R', stairs: 'N' } as const;
 /** `TIPONUMERO` of a house number, as opposed to a kilometre marker. */
 const HOUSE_NUMBER_TYPE = 'N';
 
-/** Reads the CRTM metro entrance layer. */
+/** Reads the CRTM metro entrance layer, without underground links to trains, shops or car parks. */
 export function readMetroEntrances(
   filePath: string,
   stationIdsByCrtmId: ReadonlyMap<string, StationId>,
@@ -32,14 +32,14 @@ export function readMetroEntrances(
     X: createNullableCell(eastingCell),
     Y: createNullableCell(northingCell),
   });
-  return rows.map((row) => {
+  const streetRows = rows.filter((row) => row.NIVEL >= 0);
+  return streetRows.map((row) => {
     const hasHouseNumber = row.TIPONUMERO === HOUSE_NUMBER_TYPE && Number(row.NUMEROPORTAL) > 0;
     return {
       stationId: row.IDFESTACION,
       name: row.DENOMINACION,
       street: `${row.TIPOVIA} ${row.PARTICULA} ${row.NOMBREVIA}`,
       houseNumber: hasHouseNumber ? row.NUMEROPORTAL + row.CALIFICADORPORTAL : null,
-      isUnderground: row.NIVEL < 0,
       isLift: row.ACCESOMINUSVALIDOS === ACCESS_CODES.lift,
       isStepFree: row.ACCESOMINUSVALIDOS !== ACCESS_CODES.stairs,
       position: row.X !== null && row.Y !== null ? convertEd50Position(row.X, row.Y) : null,

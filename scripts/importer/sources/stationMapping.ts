@@ -22,6 +22,8 @@ export interface StationMapping {
   stations: MappedStation[];
   stationIdsByCrtmId: Map<string, StationId>;
   stationIdsByStopId: Map<string, StationId>;
+  /** Stops that have a `gtfs_stop_id`, and that the feeds must therefore serve. */
+  feedStops: { shortName: string; stationId: StationId }[];
 }
 
 const LOWER_CASE_WORDS = new Set(['de', 'del', 'el', 'la', 'las', 'los', 'y']);
@@ -52,6 +54,7 @@ export function readStationMapping(
   const rows = readCsvFile(filePath, {
     crtm_id: createReferenceCell(stopsByCrtmId, 'data/curated/stationIds.json'),
     gtfs_stop_id: createNullableCell(textSchema),
+    line: textSchema,
     crtm_name: textSchema,
     operator_station_id: createNullableCell(textSchema),
     operator_name: createNullableCell(textSchema),
@@ -67,8 +70,12 @@ export function readStationMapping(
     const name = row.operator_name ?? convertToTitleCase(row.crtm_name);
     return { id, name, lat: row.lat, lon: row.lon, crtmId, operatorId: row.operator_station_id };
   });
+  // A stop without a `gtfs_stop_id` gets the id that a later feed will give it.
   const stationIdsByStopId = new Map(
     rows.map((row) => [row.gtfs_stop_id ?? `par_${row.crtmId}`, row.stationId]),
   );
-  return { stations, stationIdsByCrtmId, stationIdsByStopId };
+  const feedStops = rows
+    .filter((row) => row.gtfs_stop_id !== null)
+    .map((row) => ({ shortName: row.line, stationId: row.stationId }));
+  return { stations, stationIdsByCrtmId, stationIdsByStopId, feedStops };
 }
