@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { useSettingsStore, useTripStore } from '@/contexts/storesContext';
+import type { Closure } from '@/models/schedule';
+
+import { ClosureNotices } from './ClosureNotices';
+
+export function NoRouteView({ blockingClosures }: { blockingClosures: Closure[] }): ReactNode {
+  const { t } = useTranslation();
+  const stepFree = useSettingsStore((state) => state.stepFree);
+  const hasExcludedLines = useTripStore((state) => state.excludedLineIds.length > 0);
+  const setExcludedLineIds = useTripStore((state) => state.setExcludedLineIds);
+
+  function getMessage(): string {
+    if (hasExcludedLines) {
+      return t('route.noRoute.excludedLines');
+    }
+    return stepFree ? t('route.noRoute.stepFree') : t('route.noRoute.message');
+  }
+
+  return (
+    <>
+      <ClosureNotices closures={blockingClosures} />
+      <EmptyState
+        icon="remove-circle"
+        tone="warning"
+        title={t('route.noRoute.title')}
+        message={getMessage()}
+      >
+        {hasExcludedLines && (
+          <Button
+            variant="filled"
+            label={t('route.noRoute.allowAllLines')}
+            onPress={() => setExcludedLineIds([])}
+          />
+        )}
+      </EmptyState>
+    </>
+  );
+}

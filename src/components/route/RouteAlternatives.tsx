@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { AppPressable } from '@/components/common/AppPressable';
+import { AppText } from '@/components/common/AppText';
+import { RADII, SPACING } from '@/constants/theme';
+import { useNetwork } from '@/contexts/networkContext';
+import { useTripStore } from '@/contexts/storesContext';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { TripOption } from '@/models/trip';
+import { describeRoute } from '@/services/itinerary/describeRoute';
+
+import { RouteLineSequence } from './RouteLineSequence';
+
+interface RouteAlternativesProps {
+  options: TripOption[];
+  selectedOption: TripOption;
+}
+
+/** Itinerary cards that select which route the timeline and the map show. */
+export function RouteAlternatives({ options, selectedOption }: RouteAlternativesProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const network = useNetwork();
+  const selectOption = useTripStore((state) => state.selectOption);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="radiogroup"
+      aria-label={t('route.options.label')}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {options.map((option) => {
+        const isSelected = option === selectedOption;
+        const title = t(`route.options.${option.kind}`);
+        const { duration, transfers } = describeRoute(network, option.route, t);
+        return (
+          <AppPressable
+            key={option.kind}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={`${title}, ${duration}, ${transfers}`}
+            onPress={() => selectOption(option.kind)}
+            style={[styles.card, isSelected && styles.selectedCard]}
+          >
+            <View>
+              <AppText variant="caption" colour={isSelected ? 'accent' : 'textSecondary'}>
+                {title}
+              </AppText>
+              <AppText variant="bodyStrong">{duration}</AppText>
+            </View>
+            <RouteLineSequence route={option.route} />
+          </AppPressable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({ colours }) => ({
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  row: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  card: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.card,
+    borderCurve: 'continuous',
+    borderWidth: 2,
+    borderColor: colours.surface,
+    backgroundColor: colours.surface,
+  },
+  selectedCard: { borderColor: colours.accent },
+}));
