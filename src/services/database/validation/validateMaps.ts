@@ -1,5 +1,5 @@
 import type { Dataset } from '@/models/dataset';
-import type { MapSegment, MapStyle } from '@/models/map';
+import { MAP_STYLE_IDS, type MapSegment, type MapStyle } from '@/models/map';
 import { groupBy } from '@/utils/collections';
 
 type Link = Pick<MapSegment, 'lineId' | 'fromStationId' | 'toStationId'>;
@@ -45,14 +45,18 @@ function validatePaths(dataset: Dataset, style: MapStyle, links: Link[]): void {
   }
 }
 
-/** Checks that every map style draws every station, segment and corridor. */
+/** Checks that every map style exists and draws every station, segment and corridor. */
 export function validateMaps(dataset: Dataset): void {
   const corridors = dataset.transfers
     .filter(({ stationId, toStationId }) => stationId !== toStationId)
     .map(({ stationId, toStationId }) => ({ lineId: null, fromStationId: stationId, toStationId }));
   const links = [...dataset.segments.filter(({ direction }) => direction === 'A'), ...corridors];
 
-  for (const style of dataset.mapStyles) {
+  for (const styleId of MAP_STYLE_IDS) {
+    const style = dataset.mapStyles.find(({ id }) => id === styleId);
+    if (!style) {
+      throw new Error(`Map style "${styleId}" is missing; expected ${MAP_STYLE_IDS.join(', ')}`);
+    }
     validatePoints(dataset, style);
     validatePaths(dataset, style, links);
   }
