@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   },
   tile: {
     flexGrow: 1,
+    justifyContent: 'flex-start',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xxs,
     paddingVertical: SPACING.md,
