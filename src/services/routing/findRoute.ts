@@ -4,7 +4,7 @@ import { SECONDS_PER_MINUTE } from '@/services/schedule/timeUnits';
 import { addSeconds } from '@/services/schedule/zonedTime';
 
 import { createPathRules } from './pathRules';
-import { getRouteGraph } from './routeGraph';
+import { getRouteGraph, type RideEdge } from './routeGraph';
 import type { RouteSearch } from './routeSearch';
 import { getDurationMinutes } from './routeSteps';
 import { findShortestPath, type PathLabel } from './shortestPath';
@@ -17,19 +17,30 @@ function getPathLabels(lastLabel: PathLabel): PathLabel[] {
   return labels.reverse();
 }
 
+function getLabelRides({ firstRide, node }: PathLabel): RideEdge[] {
+  const rides: RideEdge[] = [];
+  for (let ride = firstRide; ride; ride = ride.to === node ? null : ride.onlyNextRide) {
+    rides.push(ride);
+  }
+  return rides;
+}
+
 function getLegs(labels: readonly PathLabel[]): RouteLeg[] {
   const legs: RouteLeg[] = [];
-  for (const { ride, boardingCount } of labels) {
-    if (!ride) {
-      continue;
+  for (const label of labels) {
+    for (const { from, to, direction, rideSeconds } of getLabelRides(label)) {
+      if (label.boardingCount > legs.length) {
+        legs.push({
+          lineId: from.lineId,
+          direction,
+          stationIds: [from.station.id],
+          rideSeconds: 0,
+        });
+      }
+      const leg = legs[legs.length - 1];
+      leg.stationIds.push(to.station.id);
+      leg.rideSeconds += rideSeconds;
     }
-    const { from, to, direction, rideSeconds } = ride;
-    if (boardingCount > legs.length) {
-      legs.push({ lineId: from.lineId, direction, stationIds: [from.station.id], rideSeconds: 0 });
-    }
-    const leg = legs[legs.length - 1];
-    leg.stationIds.push(to.station.id);
-    leg.rideSeconds += rideSeconds;
   }
   return legs;
 }

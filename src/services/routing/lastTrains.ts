@@ -9,10 +9,6 @@ import { getLegRides, getRouteGraph, type RideEdge } from './routeGraph';
 import type { RouteSearch } from './routeSearch';
 import { getRideSteps } from './routeSteps';
 
-function findPreviousRide({ from, direction }: RideEdge): RideEdge | undefined {
-  return from.incomingRides.find((ride) => ride.direction === direction);
-}
-
 /**
  * Returns when the last train starts `ride`, in seconds after the departure. That train leaves its
  * terminus, or the end of a closed section, at closing time. A circular line has no terminus, so
@@ -27,10 +23,10 @@ export function getLastTrainSeconds(
     return closingSeconds;
   }
   let seconds = closingSeconds;
-  let previousRide = findPreviousRide(ride);
+  let previousRide = ride.previousRide;
   while (previousRide && !isRideClosed(closureWindows, previousRide, closingSeconds)) {
     seconds += previousRide.rideSeconds;
-    previousRide = findPreviousRide(previousRide);
+    previousRide = previousRide.previousRide;
   }
   return seconds;
 }

@@ -14,7 +14,6 @@ export interface GraphNode {
   station: Station;
   lineId: LineId;
   rides: RideEdge[];
-  incomingRides: RideEdge[];
   walks: WalkEdge[];
 }
 
@@ -23,6 +22,10 @@ export interface RideEdge {
   to: GraphNode;
   direction: Direction;
   rideSeconds: number;
+  /** Null at the terminus where the train starts. */
+  previousRide: RideEdge | null;
+  /** The sole continuation of this ride. Null when `to` is an interchange, a fork or a terminus. */
+  onlyNextRide: RideEdge | null;
 }
 
 export interface WalkEdge {
@@ -48,13 +51,23 @@ function getNode(graph: RouteGraph, stationId: StationId, lineId: LineId): Graph
   return node;
 }
 
+function linkNextRides(ride: RideEdge): void {
+  const { rides, walks } = ride.to;
+  const nextRides = rides.filter(({ direction }) => direction === ride.direction);
+  for (const nextRide of nextRides) {
+    nextRide.previousRide = ride;
+  }
+  if (nextRides.length === 1 && walks.length === 0) {
+    ride.onlyNextRide = nextRides[0];
+  }
+}
+
 function buildRouteGraph(network: MetroNetwork): RouteGraph {
   const nodes = network.lineStops.map(({ stationId, lineId }, index): GraphNode => ({
     index,
     station: getStation(network, stationId),
     lineId,
     rides: [],
-    incomingRides: [],
     walks: [],
   }));
   const graph = { nodes, nodesByStationId: groupBy(nodes, (node) => node.station.id) };
@@ -62,13 +75,14 @@ function buildRouteGraph(network: MetroNetwork): RouteGraph {
   for (const { lineId, fromStationId, toStationId, direction, rideSeconds } of network.segments) {
     const from = getNode(graph, fromStationId, lineId);
     const to = getNode(graph, toStationId, lineId);
-    const ride = { from, to, direction, rideSeconds };
-    from.rides.push(ride);
-    to.incomingRides.push(ride);
+    from.rides.push({ from, to, direction, rideSeconds, previousRide: null, onlyNextRide: null });
   }
   for (const { stationId, toStationId, fromLineId, toLineId, walkSeconds } of network.transfers) {
     const from = getNode(graph, stationId, fromLineId);
     from.walks.push({ from, to: getNode(graph, toStationId, toLineId), walkSeconds });
+  }
+  for (const node of nodes) {
+    node.rides.forEach(linkNextRides);
   }
   return graph;
 }

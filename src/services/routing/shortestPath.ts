@@ -23,14 +23,14 @@ export interface PathRules {
   canRide: (ride: RideEdge, startSeconds: number) => boolean;
 }
 
-/** Arrival at `node`, reached from `previous` by `walk`, then the wait, then `ride`. */
+/** Arrival at `node` from `previous`: by `walk`, the wait, then the rides from `firstRide` on. */
 export interface PathLabel {
   /** Null at the origin. */
   previous: PathLabel | null;
   walk: WalkEdge | null;
   waitSeconds: number;
   /** Null only for a walk that ends at the destination. */
-  ride: RideEdge | null;
+  firstRide: RideEdge | null;
   node: GraphNode;
   arrivalSeconds: number;
   boardingCount: number;
@@ -59,23 +59,34 @@ export function findShortestPath(
     queue.push(label, label.cost);
   }
 
+  /** Rides to the destination or to the next stop with a choice. Stops in between get no label. */
   function relaxRide(
     previous: PathLabel | null,
     walk: WalkEdge | null,
     waitSeconds: number,
-    ride: RideEdge,
+    firstRide: RideEdge,
     startSeconds: number,
     boardingCount: number,
   ): void {
-    const node = ride.to;
-    const arrivalSeconds = startSeconds + ride.rideSeconds;
+    let ride: RideEdge | null = firstRide;
+    let node: GraphNode;
+    let arrivalSeconds = startSeconds;
+    do {
+      if (!canRide(ride, arrivalSeconds)) {
+        return;
+      }
+      node = ride.to;
+      arrivalSeconds += ride.rideSeconds;
+      ride = ride.onlyNextRide;
+    } while (ride && ride !== firstRide && node.station !== destination);
+
     const cost = arrivalSeconds + boardingCount * boardingPenaltySeconds;
-    if (cost < bestCosts[node.index] && canRide(ride, startSeconds)) {
+    if (cost < bestCosts[node.index]) {
       enqueueLabel({
         previous,
         walk,
         waitSeconds,
-        ride,
+        firstRide,
         node,
         arrivalSeconds,
         boardingCount,
@@ -92,10 +103,11 @@ export function findShortestPath(
   ): void {
     const waitSeconds = getWaitSeconds(node.lineId);
     const startSeconds = platformArrivalSeconds + waitSeconds;
-    if (!canUseStation(node.station, startSeconds)) {
+    const boardingCount = (previous?.boardingCount ?? 0) + 1;
+    const cost = startSeconds + boardingCount * boardingPenaltySeconds;
+    if (cost >= bestCosts[node.index] || !canUseStation(node.station, startSeconds)) {
       return;
     }
-    const boardingCount = (previous?.boardingCount ?? 0) + 1;
     for (const ride of node.rides) {
       if (canBoard(ride, platformArrivalSeconds)) {
         relaxRide(previous, walk, waitSeconds, ride, startSeconds, boardingCount);
@@ -117,7 +129,7 @@ export function findShortestPath(
         previous,
         walk,
         waitSeconds: 0,
-        ride: null,
+        firstRide: null,
         node,
         arrivalSeconds,
         boardingCount,
@@ -140,7 +152,7 @@ export function findShortestPath(
       continue;
     }
     for (const ride of node.rides) {
-      if (ride.direction === label.ride?.direction) {
+      if (ride.direction === label.firstRide?.direction) {
         relaxRide(label, null, 0, ride, arrivalSeconds, label.boardingCount);
       }
     }

@@ -15,6 +15,10 @@ const getBandIndex = memoizeByReference((network: MetroNetwork) =>
   groupBy(network.headways, (headway) => getBandsKey(headway.lineId, headway.dayType)),
 );
 
+const getBandEndMinutes = memoizeByReference((bands: readonly Headway[]) =>
+  bands.map((band) => getServiceMinutes(band.toTime)),
+);
+
 /** Returns the bands in service-day order. */
 export function getHeadwayBands(
   network: MetroNetwork,
@@ -34,9 +38,9 @@ export function findHeadway(
   { date, dayType, minutes }: ServiceTime,
 ): Headway {
   const bands = getHeadwayBands(network, lineId, dayType);
+  const bandIndex = getBandEndMinutes(bands).findIndex((endMinutes) => minutes < endMinutes);
   const headway: Headway | undefined =
-    bands.find((band) => minutes < getServiceMinutes(band.toTime)) ??
-    getHeadwayBands(network, lineId, getDayType(network, addDays(date, 1)))[0];
+    bands[bandIndex] ?? getHeadwayBands(network, lineId, getDayType(network, addDays(date, 1)))[0];
   if (!headway) {
     throw new Error(`No headway for line "${lineId}" on ${date}`);
   }

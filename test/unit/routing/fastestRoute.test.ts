@@ -146,6 +146,17 @@ describe('direction', () => {
   });
 });
 
+test('a search from an isolated circular line terminates', () => {
+  const network = createTestNetwork({
+    lineLayouts: [
+      { id: 'loop', stops: ['a', 'b', 'c'], isCircular: true },
+      { id: '1', stops: ['x', 'y'] },
+    ],
+  });
+
+  expect(queryTrip(network, 'a', 'x').status).toBe('no_route');
+});
+
 test('equal endpoints are not routed', () => {
   expect(queryTrip(createTestNetwork(), 'west', 'west')).toEqual({ status: 'same_station' });
 });
