@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useMapGesture } from '@/hooks/useMapGesture';
@@ -15,6 +15,13 @@ import { MapTiles } from './MapTiles';
 
 interface MapCanvasProps extends MapLayerProps {
   onStationPress(stationId: StationId): void;
+}
+
+// The release of a long press must not become a press on the sheet that opened under the finger.
+function consumeTouchEnd(event: GestureResponderEvent): void {
+  if (event.cancelable) {
+    event.preventDefault();
+  }
 }
 
 /** The map's images and its gestures. */
@@ -41,6 +48,7 @@ export function MapCanvas({ scene, camera, onStationPress }: MapCanvasProps): Re
         testID="map-canvas"
         role="img"
         aria-label={t('map.canvas', { style: t(`map.styles.${styleId}`) })}
+        onTouchEnd={consumeTouchEnd}
         style={[StyleSheet.absoluteFill, { backgroundColor }]}
       >
         <MapPlane testID="map-plane" liveCamera={camera.liveCamera} viewport={viewport}>

@@ -5,9 +5,9 @@ import { MAX_CHROME_FONT_SCALE, RADII, SHADOWS, SPACING, TYPOGRAPHY } from '@/co
 import { useNetwork } from '@/contexts/networkContext';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { Point } from '@/models/map';
-import { expandBox } from '@/services/map/boxGeometry';
 import type { Camera } from '@/services/map/camera';
 import { isLabelReadable, type MapMarker, MARKER_BOXES } from '@/services/map/mapMarkers';
+import { getUncoveredBox } from '@/services/map/mapScene';
 import { positionNameTags } from '@/services/map/nameTagLayout';
 import { getStation } from '@/services/network/networkQueries';
 
@@ -26,8 +26,8 @@ interface MapMarkersProps extends MapLayerProps {
   /** The camera for which the name tags are laid out. */
   snapshot: Camera;
   markers: readonly MapMarker[];
-  /** Map points that the name tags should not hide. */
-  pathPoints?: readonly Point[];
+  /** Polylines, in map units, that the name tags should not hide. */
+  paths?: readonly Point[][];
 }
 
 /** Draws `markers`, each with a name tag where the image's own label cannot be read. */
@@ -36,13 +36,12 @@ export function MapMarkers({
   camera: { liveCamera },
   snapshot,
   markers,
-  pathPoints = [],
+  paths = [],
 }: MapMarkersProps): ReactNode {
   const styles = useStyles();
   const network = useNetwork();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
   const { fontSize, lineHeight } = TYPOGRAPHY.caption;
-  const { width, height } = scene.viewport;
   const getName = (marker: MapMarker): string => getStation(network, marker.stationId).name;
 
   const tags = positionNameTags(
@@ -55,9 +54,9 @@ export function MapMarkers({
       })),
     {
       camera: snapshot,
-      screenBox: expandBox({ x: -width / 2, y: -height / 2, w: width, h: height }, -SPACING.xs),
+      screenBox: getUncoveredBox(scene.viewport, scene.controlInsets),
       markers,
-      pathPoints,
+      paths,
     },
   );
 

@@ -8,11 +8,16 @@ import type { MapStyleId } from '@/models/map';
 
 const ICON_SIZE = 40;
 
-/** Two lines that cross at the centre, drawn in the manner of each style. */
+const STOPS = [
+  { cx: 10, cy: 28 },
+  { cx: 30, cy: 12 },
+];
+
+/** A line between `STOPS`, drawn in the manner of each style. */
 const LINE_PATHS: Record<MapStyleId, string> = {
-  official: 'M7 28h5l16-16h5M12 8v4l16 16v4',
-  old: 'M7 20h22v12M11 9h9v23',
-  geo: 'M7 27c6 1 7-6 13-7s8-1 13-8M14 8c0 6 5 7 6 12s0 9 7 12',
+  official: 'M10 28v-5l11-11h9',
+  old: 'M10 28h10V12h10',
+  geo: 'M10 28c8 3 12 0 10-6s3-12 10-10',
 };
 
 interface MapStyleIconProps {
@@ -36,14 +41,9 @@ export function MapStyleIcon({ styleId, isSelected }: MapStyleIconProps): ReactN
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        <Circle
-          cx={ICON_SIZE / 2}
-          cy={ICON_SIZE / 2}
-          r={3.5}
-          fill={fill}
-          stroke={stroke}
-          strokeWidth={2}
-        />
+        {STOPS.map((stop) => (
+          <Circle key={stop.cx} {...stop} r={3} fill={fill} stroke={stroke} strokeWidth={2} />
+        ))}
       </Svg>
     </View>
   );

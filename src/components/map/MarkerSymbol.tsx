@@ -18,8 +18,8 @@ export function MarkerSymbol({ kind }: { kind: Exclude<MarkerKind, 'transfer'> }
     <Svg width={box.w} height={box.h} viewBox={formatViewBox(box)}>
       {kind === 'origin' ? (
         <>
-          <Circle r={12} fill={fill} stroke={colours.onFill} strokeWidth={2.5} />
-          <Circle r={4.5} fill={colours.onFill} />
+          <Circle r={10} fill={fill} stroke={colours.onFill} strokeWidth={1.5} />
+          <Circle r={3.8} fill={colours.onFill} />
         </>
       ) : (
         <>
@@ -31,7 +31,6 @@ export function MarkerSymbol({ kind }: { kind: Exclude<MarkerKind, 'transfer'> }
             strokeLinejoin="round"
           />
           <Circle cy={PIN_HEAD_Y} r={5} fill={colours.onFill} />
-          <Circle r={3} fill={fill} />
         </>
       )}
     </Svg>

@@ -85,7 +85,7 @@ export function RouteOverlay({ scene, camera, drawing }: RouteOverlayProps): Rea
         camera={camera}
         snapshot={snapshot}
         markers={getRouteMarkers(drawing)}
-        pathPoints={drawing.paths.flatMap((path) => path.stops)}
+        paths={drawing.paths.map((path) => path.stops)}
       />
     </>
   );

@@ -45,27 +45,25 @@ export function RouteStrokes({ drawing, imageSet, scale }: RouteStrokesProps): R
   const network = useNetwork();
   const { colours, colourScheme } = useTheme();
   const backgroundColour = imageSet.backgroundColours[colourScheme];
-  const { lineWidth, outlineWidth, stopRadius, waypointRadius } = getRouteStrokeSizes(
+  const { lineWidth, outlineWidth, stopRadius, transferRadius } = getRouteStrokeSizes(
     imageSet,
     scale,
   );
 
   function renderPath({ lineId, points, stops }: RoutePath, index: number): ReactNode {
-    const pathData = formatPolyline(points);
     const colour =
       lineId === null
         ? colours.textSecondary
         : getLineColours(getLine(network, lineId).colour).stroke;
     return (
       <G key={index}>
-        <Path d={pathData} stroke={backgroundColour} strokeWidth={lineWidth + 2 * outlineWidth} />
         <Path
           testID={`map-route-${lineId ?? 'corridor'}`}
-          d={pathData}
+          d={formatPolyline(points)}
           stroke={colour}
           strokeWidth={lineWidth}
         />
-        {stops.slice(1, -1).map(({ stationId, x, y }) => (
+        {stops.map(({ stationId, x, y }) => (
           <Circle
             key={stationId}
             cx={x}
@@ -83,12 +81,12 @@ export function RouteStrokes({ drawing, imageSet, scale }: RouteStrokesProps): R
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       {drawing.paths.map(renderPath)}
-      {drawing.waypoints.map((waypoint) => (
-        <G key={waypoint.stationId} testID={`map-waypoint-${waypoint.stationId}`}>
-          <Capsule waypoint={waypoint} radius={waypointRadius} colour={colours.text} />
+      {drawing.waypoints.slice(1, -1).map((waypoint) => (
+        <G key={waypoint.stationId} testID={`map-transfer-${waypoint.stationId}`}>
+          <Capsule waypoint={waypoint} radius={transferRadius} colour={colours.text} />
           <Capsule
             waypoint={waypoint}
-            radius={waypointRadius - outlineWidth}
+            radius={transferRadius - outlineWidth}
             colour={backgroundColour}
           />
         </G>

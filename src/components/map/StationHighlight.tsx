@@ -42,9 +42,9 @@ export function StationHighlight({
       box={HIGHLIGHT_BOX}
     >
       <Svg width={HIGHLIGHT_BOX.w} height={HIGHLIGHT_BOX.h} viewBox={formatViewBox(HIGHLIGHT_BOX)}>
-        <Circle r={HIGHLIGHT_BOX.w / 2} fill={colours.accent} fillOpacity={0.22} />
-        <Circle r={13} fill={colours.onFill} />
-        <Circle r={8} fill="none" stroke={colours.accentFill} strokeWidth={5} />
+        <Circle r={HIGHLIGHT_BOX.w / 2} fill={colours.accent} fillOpacity={0.16} />
+        <Circle r={18} fill={colours.accent} fillOpacity={0.24} />
+        <Circle r={9} fill={colours.onFill} stroke={colours.accentFill} strokeWidth={3} />
       </Svg>
     </MapAnchor>
   );

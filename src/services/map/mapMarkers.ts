@@ -20,7 +20,7 @@ const PIN_BOX: Box = { x: -16, y: -42, w: 32, h: 50 };
 
 /** Screen box of each symbol, relative to the marker's point. */
 export const MARKER_BOXES: Record<MarkerKind, Box> = {
-  origin: { x: -14, y: -14, w: 28, h: 28 },
+  origin: { x: -12, y: -12, w: 24, h: 24 },
   transfer: { x: -9, y: -9, w: 18, h: 18 },
   destination: PIN_BOX,
   pin: PIN_BOX,

@@ -46,12 +46,21 @@ export interface Viewpoint {
   zoom: number;
 }
 
-function getScreenFrame({ width, height }: Viewport, { top, right, bottom }: ControlInsets): Box {
+/** Returns the screen box that no control covers. */
+export function getUncoveredBox(
+  { width, height }: Viewport,
+  { top, right, bottom }: ControlInsets,
+): Box {
+  return { x: -width / 2, y: -height / 2 + top, w: width - right, h: height - top - bottom };
+}
+
+function getScreenFrame(viewport: Viewport, controlInsets: ControlInsets): Box {
+  const { x, y, w, h } = getUncoveredBox(viewport, controlInsets);
   return {
-    x: -width / 2 + HORIZONTAL_MARGIN,
-    y: -height / 2 + top + VERTICAL_MARGIN,
-    w: Math.max(width - right - 2 * HORIZONTAL_MARGIN, MIN_FRAME_SIZE),
-    h: Math.max(height - top - bottom - 2 * VERTICAL_MARGIN, MIN_FRAME_SIZE),
+    x: x + HORIZONTAL_MARGIN,
+    y: y + VERTICAL_MARGIN,
+    w: Math.max(w - 2 * HORIZONTAL_MARGIN, MIN_FRAME_SIZE),
+    h: Math.max(h - 2 * VERTICAL_MARGIN, MIN_FRAME_SIZE),
   };
 }
 

@@ -1,13 +1,14 @@
 import type { Box, Point } from '@/models/map';
 
-import { containsPoint, expandBox, intersectBoxes } from './boxGeometry';
+import { containsPoint, expandBox, getDistance, intersectBoxes } from './boxGeometry';
 import { type Camera, toScreenPoint } from './camera';
 import { type MapMarker, MARKER_BOXES } from './mapMarkers';
 
 const TAG_GAP = 3;
 
-/** Cost of hiding one point of the route, in square points of overlap. */
-const PATH_POINT_COST = 12;
+/** A path is sampled at this interval in screen points, and each hidden sample has this cost. */
+const PATH_SAMPLE_SPACING = 10;
+const PATH_SAMPLE_COST = 40;
 
 /** Side of a marker along one axis: before it, centred on it or after it. */
 type Alignment = -1 | 0 | 1;
@@ -43,13 +44,24 @@ interface TagSurroundings {
   /** Screen box that tags should stay in. */
   screenBox: Box;
   markers: readonly MapMarker[];
-  /** Map points along the route, which tags should not hide. */
-  pathPoints: readonly Point[];
+  /** Polylines, in map units, that tags should not hide. */
+  paths: readonly Point[][];
 }
 
 function getOverlapArea(first: Box, second: Box): number {
   const overlap = intersectBoxes(first, second);
   return overlap ? overlap.w * overlap.h : 0;
+}
+
+function samplePath(screenPath: readonly Point[]): Point[] {
+  return screenPath.slice(1).flatMap((end, startIndex) => {
+    const start = screenPath[startIndex];
+    const sampleCount = Math.ceil(getDistance(start, end) / PATH_SAMPLE_SPACING);
+    return Array.from({ length: sampleCount }, (_, index) => ({
+      x: start.x + ((end.x - start.x) * index) / sampleCount,
+      y: start.y + ((end.y - start.y) * index) / sampleCount,
+    }));
+  });
 }
 
 function getCandidates({ marker, width, height }: NameTag): PositionedNameTag[] {
@@ -66,21 +78,23 @@ function getCandidates({ marker, width, height }: NameTag): PositionedNameTag[] 
 /** Gives each tag, in order, the side of its marker where it hides least and stays on screen. */
 export function positionNameTags(
   tags: readonly NameTag[],
-  { camera, screenBox, markers, pathPoints }: TagSurroundings,
+  { camera, screenBox, markers, paths }: TagSurroundings,
 ): PositionedNameTag[] {
   const toScreenBox = (marker: MapMarker, box: Box): Box => {
     const anchor = toScreenPoint(camera, marker.point);
     return { ...box, x: box.x + anchor.x, y: box.y + anchor.y };
   };
   const obstacles = markers.map((marker) => toScreenBox(marker, MARKER_BOXES[marker.kind]));
-  const screenPathPoints = pathPoints.map((point) => toScreenPoint(camera, point));
+  const pathSamples = paths.flatMap((path) =>
+    samplePath(path.map((point) => toScreenPoint(camera, point))),
+  );
 
   function getCost(candidate: PositionedNameTag): number {
     const box = toScreenBox(candidate.marker, candidate.box);
     const hiddenArea = obstacles.reduce((sum, obstacle) => sum + getOverlapArea(box, obstacle), 0);
     const offScreenArea = box.w * box.h - getOverlapArea(box, screenBox);
-    const hiddenPointCount = screenPathPoints.filter((point) => containsPoint(box, point)).length;
-    return Math.round(hiddenArea + offScreenArea) + hiddenPointCount * PATH_POINT_COST;
+    const hiddenSampleCount = pathSamples.filter((point) => containsPoint(box, point)).length;
+    return Math.round(hiddenArea + offScreenArea) + hiddenSampleCount * PATH_SAMPLE_COST;
   }
 
   return tags.map((tag) => {

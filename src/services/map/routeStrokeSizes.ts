@@ -8,7 +8,7 @@ const MARKER_EMPHASIS = 1.1;
 const OUTLINE_RATIO = 0.38;
 
 /** In screen points. */
-const MIN_SIZES = { lineWidth: 5.5, outlineWidth: 2, stopRadius: 3.4, waypointRadius: 7 };
+const MIN_SIZES = { lineWidth: 5, outlineWidth: 1.8, stopRadius: 3.1, transferRadius: 7 };
 
 /** Returns sizes in map units that follow the image, and stop shrinking at `MIN_SIZES`. */
 export function getRouteStrokeSizes(
@@ -23,6 +23,6 @@ export function getRouteStrokeSizes(
     lineWidth: Math.max(lineWidth * LINE_EMPHASIS, MIN_SIZES.lineWidth / scale),
     outlineWidth: Math.max(lineWidth * OUTLINE_RATIO, MIN_SIZES.outlineWidth / scale),
     stopRadius: Math.max(stopRadius * MARKER_EMPHASIS, MIN_SIZES.stopRadius / scale),
-    waypointRadius: Math.max(interchangeRadius * MARKER_EMPHASIS, MIN_SIZES.waypointRadius / scale),
+    transferRadius: Math.max(interchangeRadius * MARKER_EMPHASIS, MIN_SIZES.transferRadius / scale),
   };
 }
