@@ -12,7 +12,7 @@ export function createPatternSchema(
   );
 }
 
-export const textSchema = createPatternSchema(/^[^\p{Cc}\uFFFD]+$/u, 'one line of text');
+export const textSchema = createPatternSchema(/^[^\p{Cc}\uFFFD<>]+$/u, 'one line of plain text');
 export const textListSchema = v.array(textSchema);
 export const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/models/coordinates';
 import type { StationId } from '@/models/identifiers';
+import { normalizeText } from '@/services/search/normalizeText';
 import { groupBy } from '@/utils/collections';
 
 import { compareText } from './compareText';
@@ -63,7 +64,7 @@ export function buildEntrances(
     .map((source) => buildEntrance(source, replacements))
     .sort((first, second) => compareText(JSON.stringify(first), JSON.stringify(second)));
   const duplicateGroups = groupBy(entrances, ({ stationId, name, address, kind, stepFree }) =>
-    JSON.stringify([stationId, name, address, kind, stepFree]),
+    normalizeText([stationId, name, address, kind, stepFree].join(' ')),
   );
   return Array.from(duplicateGroups.values(), ([entrance]) => entrance);
 }

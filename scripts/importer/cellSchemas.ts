@@ -2,18 +2,19 @@ import * as v from 'valibot';
 
 import { getRequiredValue } from '@/utils/collections';
 
-import { createPatternSchema, latitudeSchema, longitudeSchema } from '../dataset/valueSchemas';
-
-export const integerCell = v.pipe(
-  createPatternSchema(/^\d+$/, 'a non-negative integer'),
-  v.transform(Number),
-);
+import {
+  countSchema,
+  createPatternSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../dataset/valueSchemas';
 
 export const decimalCell = v.pipe(
-  createPatternSchema(/^[+-]?\d+(\.\d+)?$/, 'a number such as -3.7'),
+  createPatternSchema(/^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i, 'a number such as 12.5'),
   v.transform(Number),
 );
 
+export const integerCell = v.pipe(decimalCell, countSchema);
 export const latitudeCell = v.pipe(decimalCell, latitudeSchema);
 export const longitudeCell = v.pipe(decimalCell, longitudeSchema);
 
@@ -35,6 +36,7 @@ export function createReferenceCell<Target>(
 ): v.GenericSchema<string, Target> {
   return v.pipe(
     v.string(),
+    v.trim(),
     v.check(
       (key) => targets.has(key),
       (issue) => `${issue.received} is not listed in ${targetFileName}`,

@@ -8,19 +8,25 @@ interface ParsedRow {
   info: Info;
 }
 
-function validateHeader(header: string[], requiredColumns: string[]): string[] {
+const HEADER_EXCERPT_LENGTH = 40;
+
+/** Returns `header` with each required column, matched in any letter case, under its given name. */
+function resolveHeader(header: string[], requiredColumns: string[]): string[] {
+  const names = header.map(
+    (name) => requiredColumns.find((column) => column.toLowerCase() === name.toLowerCase()) ?? name,
+  );
   for (const column of requiredColumns) {
-    if (!header.includes(column)) {
+    if (!names.includes(column)) {
       throw new Error(
-        `missing column "${column}" in the comma-separated header, which starts with ` +
-          JSON.stringify(header[0].slice(0, 40)),
+        `missing column "${column}" in the comma-separated header, whose first cell is ` +
+          JSON.stringify(header[0].slice(0, HEADER_EXCERPT_LENGTH)),
       );
     }
-    if (header.indexOf(column) !== header.lastIndexOf(column)) {
+    if (names.indexOf(column) !== names.lastIndexOf(column)) {
       throw new Error(`duplicate column "${column}" in the header`);
     }
   }
-  return header;
+  return names;
 }
 
 /**
@@ -35,7 +41,7 @@ export function readCsvFile<Columns extends v.ObjectEntries>(
   const rowSchema = v.object(columns);
   return prefixErrors(filePath, () => {
     const rows = parse<ParsedRow>(text, {
-      columns: (header: string[]) => validateHeader(header, Object.keys(columns)),
+      columns: (header: string[]) => resolveHeader(header, Object.keys(columns)),
       record_delimiter: ['\r\n', '\n', '\r'],
       info: true,
       trim: true,

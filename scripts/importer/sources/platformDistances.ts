@@ -1,10 +1,12 @@
 import type { StationId } from '@/models/identifiers';
 
 import type { PlatformDistance } from '../../dataset/importedData';
-import { textSchema } from '../../dataset/valueSchemas';
+import { createPatternSchema } from '../../dataset/valueSchemas';
 import { createReferenceCell, integerCell } from '../cellSchemas';
 import { compareText } from '../compareText';
 import { readCsvFile } from '../readCsvFile';
+
+const shortNameCell = createPatternSchema(/^[A-Z\d]+$/, 'a line such as 10 or ML1');
 
 /** Reads the distance between each pair of platforms: the larger of its two measurements. */
 export function readPlatformDistances(
@@ -14,9 +16,9 @@ export function readPlatformDistances(
   const stationCell = createReferenceCell(stationIdsByCrtmId, 'data/curated/stationIds.json');
   return readCsvFile(filePath, {
     from_crtm_id: stationCell,
-    from_line: textSchema,
+    from_line: shortNameCell,
     to_crtm_id: stationCell,
-    to_line: textSchema,
+    to_line: shortNameCell,
     track_endpoint_distance_m: integerCell,
     station_point_distance_m: integerCell,
   })
