@@ -21,3 +21,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 56 }),
   };
 });
+
+// Only src/platform/ imports the following libraries.
+jest.mock('expo-sqlite', () => ({ deserializeDatabaseAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
+jest.mock('expo-location');
+jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'NativeDateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
