@@ -1,13 +1,11 @@
 import type { StationId } from '@/models/identifiers';
 import type { MetroNetwork } from '@/models/network';
-import type { RideStep, RouteResult } from '@/models/route';
 import type { ClockTime, Closure } from '@/models/schedule';
 import { appliesOnDate, getClosureStatus } from '@/services/schedule/closures';
 import { getServiceInstant, getServiceTime } from '@/services/schedule/serviceDay';
 import { getElapsedSeconds } from '@/services/schedule/zonedTime';
 
-import { getLegRides, type RideEdge, type RouteGraph } from './routeGraph';
-import { getRideSteps } from './routeSteps';
+import type { RideEdge } from './routeGraph';
 
 /** Half-open interval, in seconds after the start of a trip, during which `closure` applies. */
 export interface ClosureWindow {
@@ -65,37 +63,5 @@ export function isRideClosed(
       startSeconds + ride.rideSeconds > fromSeconds &&
       startSeconds < toSeconds &&
       includesRide(closure, ride),
-  );
-}
-
-function isStepClosed(
-  graph: RouteGraph,
-  windows: readonly ClosureWindow[],
-  step: RideStep,
-): boolean {
-  const { stationIds } = step.leg;
-  let seconds = step.startSeconds;
-  for (const ride of getLegRides(graph, step.leg)) {
-    if (isRideClosed(windows, ride, seconds)) {
-      return true;
-    }
-    seconds += ride.rideSeconds;
-  }
-  return (
-    isStationClosed(windows, stationIds[0], step.startSeconds) ||
-    isStationClosed(windows, stationIds[stationIds.length - 1], step.endSeconds)
-  );
-}
-
-/** True when `route` uses a station or a segment while one of `windows` closes it. */
-export function isRouteClosed(
-  graph: RouteGraph,
-  windows: readonly ClosureWindow[],
-  route: RouteResult,
-): boolean {
-  return (
-    isStationClosed(windows, route.originId, 0) ||
-    isStationClosed(windows, route.destinationId, route.totalSeconds) ||
-    getRideSteps(route).some((step) => isStepClosed(graph, windows, step))
   );
 }

@@ -2,12 +2,15 @@ import type { MetroNetwork } from '@/models/network';
 import type { TripOption, TripPlan, TripQuery } from '@/models/trip';
 import { getTripFare } from '@/services/fares/tripFare';
 
-import { findLimitingClosures, omitUnconfirmedClosures } from './closureImpact';
-import { type ClosureWindow, isRouteClosed } from './closureWindows';
+import {
+  findLimitingClosures,
+  getConflictingWindows,
+  omitUnconfirmedClosures,
+} from './closureImpact';
+import type { ClosureWindow } from './closureWindows';
 import { getLastTrainWarnings } from './lastTrains';
 import { findLatestDeparture } from './latestDeparture';
 import { addAlternatives, findDefaultCandidate, type RouteCandidate } from './routeCandidates';
-import { getRouteGraph } from './routeGraph';
 import { createRouteSearch } from './routeSearch';
 import { getInaccessibleEndpoints, getStepFreeSuggestions } from './stepFreeSuggestions';
 
@@ -21,10 +24,9 @@ function createTripOption(
     route,
     fare: getTripFare(network, route),
     lastTrainWarnings: getLastTrainWarnings(network, search, route),
-    unconfirmedClosures: closureWindows
-      .filter((window) => !search.closureWindows.includes(window))
-      .filter((window) => isRouteClosed(getRouteGraph(network), [window], route))
-      .map(({ closure }) => closure),
+    unconfirmedClosures: getConflictingWindows(network, closureWindows, route).map(
+      ({ closure }) => closure,
+    ),
   };
 }
 

@@ -2,11 +2,13 @@ import type { MetroNetwork } from '@/models/network';
 import type { RouteResult } from '@/models/route';
 import type { TripOptionKind } from '@/models/trip';
 
-import { omitUnavoidableClosures, omitUnconfirmedClosures } from './closureImpact';
-import { isRouteClosed } from './closureWindows';
+import {
+  getConflictingWindows,
+  omitUnavoidableClosures,
+  omitUnconfirmedClosures,
+} from './closureImpact';
 import { findRoute } from './findRoute';
 import { getLastTrainWarnings } from './lastTrains';
-import { getRouteGraph } from './routeGraph';
 import type { RouteSearch } from './routeSearch';
 import { getDurationMinutes, getTransferCount } from './routeSteps';
 
@@ -79,7 +81,7 @@ function findLastConnection(
   }
   const reopened = findCandidate(network, 'if_reopened', omitUnconfirmedClosures(connectingSearch));
   const usesClosure =
-    reopened && isRouteClosed(getRouteGraph(network), search.closureWindows, reopened.route);
+    reopened && getConflictingWindows(network, search.closureWindows, reopened.route).length > 0;
   return usesClosure ? reopened : null;
 }
 

@@ -118,6 +118,19 @@ describe('reported closures', () => {
     expect(queryTrip(network, 'a', 'd').avoidedClosures).toEqual([sectionClosure]);
   });
 
+  test('avoidedClosures includes one that closes the second-best route', () => {
+    const closures = ['first', 'second'].map((lineId) => createClosure({ scope: 'line', lineId }));
+    const lineLayouts = ['first', 'second', 'third'].map((id, index) => ({
+      id,
+      stops: ['a', 'b'],
+      rideSeconds: 100 + index,
+    }));
+
+    const plan = queryTrip(createTestNetwork({ lineLayouts, closures }), 'a', 'b');
+
+    expect(plan.avoidedClosures).toEqual(closures);
+  });
+
   test('blockingClosures omits one that only causes a detour', () => {
     expect(queryTrip(network, 'a', 'e').blockingClosures).toEqual([branchClosure]);
   });
