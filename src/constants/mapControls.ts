@@ -11,3 +11,6 @@ export const MAP_PANEL_HEIGHT = 76;
 
 /** Width of the search pill and of the bottom panel on a wide screen. */
 export const MAX_MAP_CARD_WIDTH = 420;
+
+/** Their width on a rotated phone. */
+export const SIDE_CARD_WIDTH = 296;

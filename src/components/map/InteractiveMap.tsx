@@ -47,7 +47,7 @@ export function InteractiveMap({
       )}
       <StatusBarScrim scene={scene} />
       <MapHeader
-        styleId={scene.styleId}
+        scene={scene}
         onStyleChange={(styleId) => onStyleChange(styleId, camera.commands.getCamera())}
       />
     </>

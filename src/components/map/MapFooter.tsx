@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
-import { MAP_CONTROL_MARGIN } from '@/constants/mapControls';
+import { MAP_CONTROL_MARGIN, SIDE_CARD_WIDTH } from '@/constants/mapControls';
 import { RADII, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 import { VIEWPORT_CENTRE, ZOOM_STEP_FACTOR } from '@/services/map/camera';
-import { getNetworkCamera } from '@/services/map/mapScene';
+import { getNetworkCamera, hasSideLayout } from '@/services/map/mapScene';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import { MapButton } from './MapButton';
@@ -24,6 +24,7 @@ export function MapFooter({
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   const { attribution } = scene.imageSet;
+  const isSideLayout = hasSideLayout(scene.viewport);
 
   function zoomMap(factor: number): void {
     playSelectionHaptic();
@@ -38,6 +39,7 @@ export function MapFooter({
   return (
     <View style={[styles.footer, { left, right }]}>
       <View style={styles.row}>
+        {isSideLayout && children && <View style={styles.sidePanel}>{children}</View>}
         <View style={styles.attributionSlot}>
           {attribution !== null && (
             <AppText
@@ -60,7 +62,7 @@ export function MapFooter({
           <MapButton icon="scan" label={t('map.showNetwork')} onPress={showNetwork} />
         </View>
       </View>
-      {children}
+      {!isSideLayout && children}
     </View>
   );
 }
@@ -74,6 +76,7 @@ const useStyles = createStylesHook(({ colours }) => ({
     pointerEvents: 'box-none',
   },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
+  sidePanel: { width: SIDE_CARD_WIDTH },
   attributionSlot: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
   attribution: {
     overflow: 'hidden',

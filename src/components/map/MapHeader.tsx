@@ -6,9 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppPressable } from '@/components/common/AppPressable';
 import { Icon } from '@/components/common/Icon';
-import { MAP_CONTROL_MARGIN, MAP_CONTROL_SIZE, MAX_MAP_CARD_WIDTH } from '@/constants/mapControls';
+import {
+  MAP_CONTROL_MARGIN,
+  MAP_CONTROL_SIZE,
+  MAX_MAP_CARD_WIDTH,
+  SIDE_CARD_WIDTH,
+} from '@/constants/mapControls';
 import { RADII, SPACING } from '@/constants/theme';
 import type { MapStyleId } from '@/models/map';
+import { hasSideLayout, type MapScene } from '@/services/map/mapScene';
 
 import { FloatingCard } from './FloatingCard';
 import { MapButton } from './MapButton';
@@ -16,16 +22,20 @@ import { MapStyleMenu } from './MapStyleMenu';
 import { MapText } from './MapText';
 
 interface MapHeaderProps {
-  styleId: MapStyleId;
+  scene: MapScene;
   onStyleChange(styleId: MapStyleId): void;
 }
 
 /** The search pill and the style menu. */
-export function MapHeader({ styleId, onStyleChange }: MapHeaderProps): ReactNode {
+export function MapHeader({
+  scene: { styleId, viewport },
+  onStyleChange,
+}: MapHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const maxWidth = hasSideLayout(viewport) ? SIDE_CARD_WIDTH : MAX_MAP_CARD_WIDTH;
 
   function selectStyle(selectedStyleId: MapStyleId): void {
     setIsMenuOpen(false);
@@ -34,7 +44,7 @@ export function MapHeader({ styleId, onStyleChange }: MapHeaderProps): ReactNode
 
   return (
     <View style={[styles.header, { top, left, right }]}>
-      <FloatingCard style={styles.searchPill}>
+      <FloatingCard style={[styles.searchPill, { maxWidth }]}>
         <AppPressable
           aria-label={t('map.search')}
           onPress={() => navigation.navigate('StationPicker', { purpose: 'map' })}
@@ -71,7 +81,7 @@ const styles = StyleSheet.create({
     padding: MAP_CONTROL_MARGIN,
     pointerEvents: 'box-none',
   },
-  searchPill: { flex: 1, maxWidth: MAX_MAP_CARD_WIDTH, borderRadius: RADII.pill },
+  searchPill: { flex: 1, borderRadius: RADII.pill },
   searchButton: {
     flexDirection: 'row',
     alignItems: 'center',

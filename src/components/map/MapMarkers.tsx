@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MAX_CHROME_FONT_SCALE, RADII, SHADOWS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { RADII, SHADOWS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useNetwork } from '@/contexts/networkContext';
+import { useMapFontScale } from '@/hooks/useMapFontScale';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { Point } from '@/models/map';
 import type { Camera } from '@/services/map/camera';
@@ -40,7 +41,7 @@ export function MapMarkers({
 }: MapMarkersProps): ReactNode {
   const styles = useStyles();
   const network = useNetwork();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
+  const fontScale = useMapFontScale();
   const { fontSize, lineHeight } = TYPOGRAPHY.caption;
   const getName = (marker: MapMarker): string => getStation(network, marker.stationId).name;
 

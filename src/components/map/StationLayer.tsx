@@ -12,7 +12,7 @@ import { MapMarkers } from './MapMarkers';
 import { PinPanel } from './PinPanel';
 
 /** Multiple of the default scale at which a pinned station is shown. */
-const PIN_ZOOM = 1.25;
+const PIN_ZOOM = 1.1;
 
 /** Shows the pinned station and the endpoint of a half-chosen trip, where they exist. */
 export function StationLayer({ scene, camera }: MapLayerProps): ReactNode {

@@ -18,8 +18,10 @@ import { getMapStation, type MapGeometry } from './mapGeometry';
 const VERTICAL_MARGIN = 44;
 const HORIZONTAL_MARGIN = 16;
 
-/** Keeps a frame usable where the controls cover most of the viewport, as on a rotated phone. */
+/** Keeps a frame usable where a sheet or large text covers most of the viewport. */
 const MIN_FRAME_SIZE = 80;
+
+const MIN_SIDE_LAYOUT_ASPECT_RATIO = 1.9;
 
 /** A short route is shown at no more than this multiple of the default scale. */
 const MAX_ROUTE_ZOOM = 1.3;
@@ -29,6 +31,7 @@ export interface ControlInsets {
   top: number;
   right: number;
   bottom: number;
+  left: number;
 }
 
 /** One map style in one viewport. */
@@ -46,12 +49,22 @@ export interface Viewpoint {
   zoom: number;
 }
 
+/** Returns true for a rotated phone, where the cards share the left side to leave the map its height. */
+export function hasSideLayout({ width, height }: Viewport): boolean {
+  return width / height > MIN_SIDE_LAYOUT_ASPECT_RATIO;
+}
+
 /** Returns the screen box that no control covers. */
 export function getUncoveredBox(
   { width, height }: Viewport,
-  { top, right, bottom }: ControlInsets,
+  { top, right, bottom, left }: ControlInsets,
 ): Box {
-  return { x: -width / 2, y: -height / 2 + top, w: width - right, h: height - top - bottom };
+  return {
+    x: -width / 2 + left,
+    y: -height / 2 + top,
+    w: width - left - right,
+    h: height - top - bottom,
+  };
 }
 
 function getScreenFrame(viewport: Viewport, controlInsets: ControlInsets): Box {
@@ -76,7 +89,7 @@ export function getNetworkCamera({
   viewport,
   controlInsets,
 }: MapScene): Camera {
-  const screenFrame = getScreenFrame(viewport, { top: controlInsets.top, right: 0, bottom: 0 });
+  const screenFrame = getScreenFrame(viewport, { ...controlInsets, right: 0, bottom: 0 });
   return fitCamera(geometry.bounds, screenFrame, imageSet.defaultScale);
 }
 
