@@ -41,8 +41,7 @@ export function usePosition(): PositionState & { refreshPosition(): Promise<void
     [clock, location],
   );
 
-  // Android's permission and location dialogs resume the app when they close, so this function
-  // must not repeat the request that opened one.
+  // Closing Android's permission dialog resumes the app, so prompting after a denial would loop.
   const revalidatePosition = useCallback(() => {
     if (latestRequest.current === null) {
       void requestPosition({ canPrompt: true });

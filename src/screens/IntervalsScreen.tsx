@@ -6,6 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { SegmentedPicker } from '@/components/common/SegmentedPicker';
 import { StackHeader } from '@/components/common/StackHeader';
+import { ClosuresSection } from '@/components/info/ClosuresSection';
 import { HeadwayChart } from '@/components/info/HeadwayChart';
 import { LinePicker } from '@/components/info/LinePicker';
 import { SPACING } from '@/constants/theme';
@@ -19,6 +20,7 @@ export function IntervalsScreen(): ReactNode {
   const today = useServiceTime();
   const [shortName, setShortName] = useState(lines[0].shortName);
   const [dayType, setDayType] = useState(today.dayType);
+  const sections = lines.filter((line) => line.shortName === shortName);
   return (
     <Screen>
       <StackHeader title={t('info.intervals.title')} />
@@ -32,10 +34,8 @@ export function IntervalsScreen(): ReactNode {
             onChange={setDayType}
           />
         </View>
-        <HeadwayChart
-          sections={lines.filter((line) => line.shortName === shortName)}
-          dayType={dayType}
-        />
+        <HeadwayChart sections={sections} dayType={dayType} />
+        <ClosuresSection lineIds={sections.map((line) => line.id)} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,16 +1,20 @@
 import Constants from 'expo-constants';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
+
+const LOGO_SIZE = 72;
 
 export function AppIdentity(): ReactNode {
   const { t } = useTranslation();
   const version = Constants.expoConfig?.version;
   return (
     <View style={styles.container}>
+      <Image aria-hidden alt="" source={require('@assets/icons/logo.png')} style={styles.logo} />
       <AppText variant="title">{t('info.about.appName')}</AppText>
       <AppText colour="textSecondary" style={styles.tagline}>
         {t('info.about.tagline')}
@@ -26,5 +30,6 @@ export function AppIdentity(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.xxs },
+  logo: { width: LOGO_SIZE, height: LOGO_SIZE, marginBottom: SPACING.sm, borderRadius: RADII.card },
   tagline: { textAlign: 'center' },
 });

@@ -7,12 +7,16 @@ import { ClosureBanner } from '@/components/station/ClosureBanner';
 import { SPACING } from '@/constants/theme';
 import { useNetwork } from '@/contexts/networkContext';
 import { useServiceTime } from '@/hooks/useServiceTime';
+import type { LineId } from '@/models/identifiers';
 import { getRelevantClosures } from '@/services/info/announcements';
 
-export function ClosuresSection(): ReactNode {
+/** Current and upcoming closures: of `lineIds` when given, and otherwise of the whole network. */
+export function ClosuresSection({ lineIds }: { lineIds?: readonly LineId[] }): ReactNode {
   const { t } = useTranslation();
   const { date } = useServiceTime();
-  const closures = getRelevantClosures(useNetwork(), date);
+  const closures = getRelevantClosures(useNetwork(), date).filter(
+    (closure) => lineIds?.some((lineId) => lineId === closure.lineId) ?? true,
+  );
   if (closures.length === 0) {
     return null;
   }

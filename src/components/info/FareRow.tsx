@@ -12,13 +12,17 @@ export function FareRow({ product }: { product: FareProduct }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { name, description, zones, priceCents } = product;
+  const zonesLabel = t(zones.includes('–') ? 'info.fares.zoneRange' : 'station.zone', {
+    zone: zones,
+  });
+  const hasZonesInName = name[language].toLowerCase().includes(zonesLabel.toLowerCase());
   return (
     <ValueRow
       title={name[language]}
       subtitle={description[language]}
       value={priceCents === 0 ? t('info.fares.free') : formatPrice(priceCents, language)}
     >
-      {zones !== '' && <Tag label={t('station.zone', { zone: zones })} />}
+      {zones !== '' && !hasZonesInName && <Tag label={zonesLabel} />}
     </ValueRow>
   );
 }

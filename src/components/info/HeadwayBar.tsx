@@ -12,7 +12,7 @@ import { formatHeadway } from '@/services/info/headwayBands';
 /** Column widths at font scale 1. They are fixed, so that every bar has the same scale. */
 const TIME_COLUMN_WIDTH = 96;
 const HEADWAY_COLUMN_WIDTH = 62;
-const MIN_TRACK_WIDTH = 64;
+const MIN_TRACK_WIDTH = 32;
 
 interface HeadwayBarProps {
   band: Headway;

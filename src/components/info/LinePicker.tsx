@@ -44,7 +44,9 @@ const useStyles = createStylesHook(({ colours }) => ({
   option: {
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.xs,
+    // Six columns.
+    minWidth: '16.6%',
+    padding: SPACING.xxs,
     borderRadius: RADII.control,
     borderWidth: SPACING.xxs,
     borderColor: colours.background,

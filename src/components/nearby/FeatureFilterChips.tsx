@@ -9,9 +9,9 @@ import type { StationFeature } from '@/models/station';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 const FILTER_FEATURES: readonly StationFeature[] = [
+  'step_free',
   'lift',
   'escalator',
-  'step_free',
   'ticket_machine',
   'toilets',
   'parking',

@@ -24,11 +24,13 @@ export function EntranceRow({ access }: { access: Access }): ReactNode {
   const { t } = useTranslation();
   const openMapApp = useMapHandoff();
   const { name, address, kind, stepFree, lat, lon } = access;
-  const fullName = address === null ? name : `${name}, ${address}`;
+  // An entrance that is named after its street needs only the address.
+  const [title, subtitle] = address?.startsWith(name) ? [address] : [name, address ?? undefined];
+  const fullName = subtitle === undefined ? title : `${title}, ${subtitle}`;
   return (
     <ListRow
-      title={name}
-      subtitle={address ?? undefined}
+      title={title}
+      subtitle={subtitle}
       leading={<IconTile name={ACCESS_ICONS[kind]} tone={stepFree ? 'success' : 'accent'} />}
       trailing={
         lat !== null &&

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   cell: {
     flexDirection: 'row',
     gap: SPACING.sm,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
   label: { flex: 1 },

@@ -19,7 +19,7 @@ export const nearby = {
   openSettings: 'Open settings',
   settingsFailed: 'Could not open settings. Open them from your home screen.',
   outOfRange: {
-    title: 'No stations within 2 km',
+    title: 'No stations within 2\u00A0km',
     message: 'These are the nearest ones.',
   },
   approximate: {

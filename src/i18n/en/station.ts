@@ -7,7 +7,7 @@ export const station = {
   lineWithHeadway: '{{line}} · every {{interval}}',
   corridor: 'Corridor to {{name}}',
   corridorWalk: 'About {{duration}} on foot',
-  noEntrances: 'No entrances are listed for this stop. Walk there takes you to the stop itself.',
+  noEntrances: 'No entrances are listed for this stop. “Walk there” takes you to the stop itself.',
   walkToEntrance: 'Walk to the entrance {{name}}',
   notStepFree: 'Not listed as step-free',
   unconfirmedLifts: {
@@ -43,15 +43,15 @@ export const station = {
   connectionModes: { airport: 'Airport', rail: 'Trains', bus: 'Buses', coach: 'Coaches' },
   closure: {
     titles: {
-      announced: 'Closure',
-      upcoming: 'Planned closure',
-      unconfirmed: 'May still be closed',
+      announced: 'Service change',
+      upcoming: 'Planned service change',
+      unconfirmed: 'Works may not have ended',
     },
     periods: {
       announced: 'Until {{endDate}}.',
       singleDay: 'On {{endDate}}.',
       upcoming: 'From {{startDate}} to {{endDate}}.',
-      unconfirmed: 'Announced until {{endDate}}; the reopening is unconfirmed.',
+      unconfirmed: 'Announced until {{endDate}}; reopening unconfirmed.',
     },
     replacementBuses_one: 'Replacement bus: {{routes}}',
     replacementBuses_other: 'Replacement buses: {{routes}}',

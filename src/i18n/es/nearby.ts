@@ -22,7 +22,7 @@ export const nearby: typeof english = {
   openSettings: 'Abrir ajustes',
   settingsFailed: 'No se han podido abrir los ajustes. Ábrelos desde la pantalla de inicio.',
   outOfRange: {
-    title: 'No hay estaciones a menos de 2 km',
+    title: 'No hay estaciones a menos de 2\u00A0km',
     message: 'Estas son las más cercanas.',
   },
   approximate: {

@@ -47,15 +47,15 @@ export const station: typeof english = {
   connectionModes: { airport: 'Aeropuerto', rail: 'Trenes', bus: 'Autobuses', coach: 'Autocares' },
   closure: {
     titles: {
-      announced: 'Cierre',
-      upcoming: 'Cierre previsto',
-      unconfirmed: 'El cierre puede seguir vigente',
+      announced: 'Cambio en el servicio',
+      upcoming: 'Cambio previsto en el servicio',
+      unconfirmed: 'Puede que sigan las obras',
     },
     periods: {
       announced: 'Hasta el {{endDate}}.',
       singleDay: 'El {{endDate}}.',
       upcoming: 'Del {{startDate}} al {{endDate}}.',
-      unconfirmed: 'Anunciado hasta el {{endDate}}; la reapertura no está confirmada.',
+      unconfirmed: 'Anunciado hasta el {{endDate}}; reapertura sin confirmar.',
     },
     replacementBuses_one: 'Autobús sustitutivo: {{routes}}',
     replacementBuses_other: 'Autobuses sustitutivos: {{routes}}',

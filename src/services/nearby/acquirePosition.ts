@@ -8,19 +8,14 @@ export type PositionFailure = 'denied' | 'disabled' | 'unavailable';
 export type PositionResult =
   { status: 'located'; position: PositionFix } | { status: PositionFailure };
 
-async function readPosition(location: LocationProvider): Promise<PositionResult> {
-  return (await location.hasServicesEnabled())
-    ? { status: 'located', position: await location.getPosition() }
-    : { status: 'disabled' };
-}
-
 async function readPositionWithTimeout(location: LocationProvider): Promise<PositionResult> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<PositionResult>((resolve) => {
-    timer = setTimeout(() => resolve({ status: 'unavailable' }), POSITION_TIMEOUT_MS);
+  const timeout = new Promise<null>((resolve) => {
+    timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
   });
   try {
-    return await Promise.race([readPosition(location), timeout]);
+    const position = await Promise.race([location.getPosition(), timeout]);
+    return position ? { status: 'located', position } : { status: 'unavailable' };
   } finally {
     clearTimeout(timer);
   }
@@ -44,6 +39,10 @@ export async function acquirePosition(
   { canPrompt = true }: { canPrompt?: boolean } = {},
 ): Promise<PositionResult> {
   try {
+    // iOS reports the permission as denied while location services are off, so they come first.
+    if (!(await location.hasServicesEnabled())) {
+      return { status: 'disabled' };
+    }
     const permission = await resolvePermission(location, canPrompt);
     return permission === 'granted'
       ? await readPositionWithTimeout(location)

@@ -32,8 +32,8 @@ test('does not prompt when canPrompt is false', async () => {
   expect(location.requestPermission).not.toHaveBeenCalled();
 });
 
-test('reports disabled location services', async () => {
-  const location = createFakeLocationProvider({ servicesEnabled: false });
+test('reports disabled location services even when the permission reads as denied', async () => {
+  const location = createFakeLocationProvider({ servicesEnabled: false, permission: 'denied' });
 
   expect(await acquirePosition(location)).toEqual({ status: 'disabled' });
 });
