@@ -4,7 +4,7 @@ import type { LastTrainWarning } from '@/models/trip';
 import { getLine } from '@/services/network/networkQueries';
 import { addSeconds } from '@/services/schedule/zonedTime';
 
-import { isRideClosed } from './closureWindows';
+import { type ClosureWindow, isRideClosed } from './closureWindows';
 import { getLegRides, getRouteGraph, type RideEdge } from './routeGraph';
 import type { RouteSearch } from './routeSearch';
 import { getRideSteps } from './routeSteps';
@@ -16,8 +16,9 @@ import { getRideSteps } from './routeSteps';
  */
 export function getLastTrainSeconds(
   network: MetroNetwork,
-  { closingSeconds, closureWindows }: RouteSearch,
   ride: RideEdge,
+  closingSeconds: number,
+  closureWindows: readonly ClosureWindow[],
 ): number {
   if (getLine(network, ride.from.lineId).isCircular) {
     return closingSeconds;
@@ -34,12 +35,17 @@ export function getLastTrainSeconds(
 /** Returns a warning for each leg whose platform the rider reaches after the last train. */
 export function getLastTrainWarnings(
   network: MetroNetwork,
-  search: RouteSearch,
+  { closingSeconds, closureWindows }: RouteSearch,
   route: RouteResult,
 ): LastTrainWarning[] {
   return getRideSteps(route).flatMap(({ leg, legIndex, startSeconds, waitSeconds }) => {
     const [firstRide] = getLegRides(getRouteGraph(network), leg);
-    const lastTrainSeconds = getLastTrainSeconds(network, search, firstRide);
+    const lastTrainSeconds = getLastTrainSeconds(
+      network,
+      firstRide,
+      closingSeconds,
+      closureWindows,
+    );
     const platformArrivalSeconds = startSeconds - waitSeconds;
     if (platformArrivalSeconds <= lastTrainSeconds) {
       return [];

@@ -2,7 +2,7 @@ import type { StationId } from '@/models/identifiers';
 import type { MetroNetwork } from '@/models/network';
 import type { RouteLeg } from '@/models/route';
 
-export type LegDirection =
+type LegDirection =
   | { kind: 'terminus'; stationId: StationId }
   | { kind: 'platform'; platformNumber: number; nextStationId: StationId };
 

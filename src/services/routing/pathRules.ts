@@ -5,6 +5,7 @@ import { getRequiredValue, groupBy } from '@/utils/collections';
 
 import { isRideClosed, isStationClosed } from './closureWindows';
 import { getLastTrainSeconds } from './lastTrains';
+import type { RideEdge } from './routeGraph';
 import type { RouteSearch } from './routeSearch';
 import type { PathRules } from './shortestPath';
 
@@ -26,19 +27,25 @@ export function createPathRules(network: MetroNetwork, search: RouteSearch): Pat
     station.id === destinationId ||
     (isStepFree(station) && !station.hasUnconfirmedLifts);
 
+  function catchesLastTrain(ride: RideEdge, platformArrivalSeconds: number): boolean {
+    if (platformArrivalSeconds <= closingSeconds) {
+      return true;
+    }
+    const lineWindows = windowsByLineId.get(ride.from.lineId) ?? [];
+    return (
+      platformArrivalSeconds <= getLastTrainSeconds(network, ride, closingSeconds, lineWindows)
+    );
+  }
+
   return {
     boardingPenaltySeconds: BOARDING_PENALTY_SECONDS[search.objective],
     getWaitSeconds: (lineId) => getRequiredValue(search.waitSecondsByLineId, lineId, 'line'),
     canUseStation: (station, seconds) =>
       (!stepFree || allowsStepFreeUse(station)) &&
       !(stationWindows && isStationClosed(stationWindows, station.id, seconds)),
-    canBoard: (ride, platformArrivalSeconds) => {
-      const missesLastTrain =
-        search.enforcesLastTrains &&
-        platformArrivalSeconds > closingSeconds &&
-        platformArrivalSeconds > getLastTrainSeconds(network, search, ride);
-      return !missesLastTrain && !excludedLineIds.includes(ride.from.lineId);
-    },
+    canBoard: (ride, platformArrivalSeconds) =>
+      !excludedLineIds.includes(ride.from.lineId) &&
+      (!search.enforcesLastTrains || catchesLastTrain(ride, platformArrivalSeconds)),
     canRide: (ride, startSeconds) => {
       const lineWindows = windowsByLineId.get(ride.from.lineId);
       return !(lineWindows && isRideClosed(lineWindows, ride, startSeconds));

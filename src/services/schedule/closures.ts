@@ -6,7 +6,7 @@ import { getStation } from '@/services/network/networkQueries';
 import { getIsoWeekday } from './serviceDay';
 
 /** `unconfirmed`: the announced end has passed, but no source confirms the reopening. */
-export type ClosureStatus = 'upcoming' | 'announced' | 'unconfirmed' | 'ended';
+type ClosureStatus = 'upcoming' | 'announced' | 'unconfirmed' | 'ended';
 
 /** Returns the status on the service day `date`, regardless of the closure's weekdays and hours. */
 export function getClosureStatus(closure: Closure, date: CalendarDate): ClosureStatus {
