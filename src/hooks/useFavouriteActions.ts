@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -32,51 +33,64 @@ export function useFavouriteActions(): FavouriteActions {
   const moveFavourite = useFavouritesStore((state) => state.moveFavourite);
   const clearFavourites = useFavouritesStore((state) => state.clearFavourites);
 
-  function reportLimit(status: InsertionStatus): void {
-    if (status === 'limit_reached') {
-      showToast({ message: t('favourites.limitReached', { limit: MAX_FAVOURITE_COUNT }) });
+  return useMemo(() => {
+    function reportLimit(status: InsertionStatus): void {
+      if (status === 'limit_reached') {
+        showToast({ message: t('favourites.limitReached', { limit: MAX_FAVOURITE_COUNT }) });
+      }
     }
-  }
 
-  return {
-    addFavourite: (stationId) => {
-      // A visible toast may still report the removal of this station.
-      dismissToast();
-      reportLimit(addFavourite(stationId));
-    },
-    removeFavourite: (favourite) => {
-      const isRemoved = removeFavourite(favourite.stationId);
-      if (isRemoved) {
-        showToast({
-          message: t('favourites.removed', { name: getFavouriteName(network, favourite) }),
-          action: {
-            label: t('common.undo'),
-            onPress: () => reportLimit(restoreFavourite(favourite)),
-          },
+    return {
+      addFavourite: (stationId) => {
+        // A visible toast may still report the removal of this station.
+        dismissToast();
+        reportLimit(addFavourite(stationId));
+      },
+      removeFavourite: (favourite) => {
+        const isRemoved = removeFavourite(favourite.stationId);
+        if (isRemoved) {
+          showToast({
+            message: t('favourites.removed', { name: getFavouriteName(network, favourite) }),
+            action: {
+              label: t('common.undo'),
+              onPress: () => reportLimit(restoreFavourite(favourite)),
+            },
+          });
+        }
+        return isRemoved;
+      },
+      moveFavourite: (favourite, position) => {
+        if (moveFavourite(favourite.stationId, position)) {
+          AccessibilityInfo.announceForAccessibility(
+            t('favourites.moved', {
+              name: getFavouriteName(network, favourite),
+              position: position + 1,
+            }),
+          );
+        }
+      },
+      clearFavourites: async () => {
+        const isConfirmed = await requestConfirmation({
+          title: t('favourites.clear.title'),
+          message: t('favourites.clear.message'),
+          confirmLabel: t('favourites.clear.action'),
+          cancelLabel: t('common.cancel'),
         });
-      }
-      return isRemoved;
-    },
-    moveFavourite: (favourite, position) => {
-      if (moveFavourite(favourite.stationId, position)) {
-        AccessibilityInfo.announceForAccessibility(
-          t('favourites.moved', {
-            name: getFavouriteName(network, favourite),
-            position: position + 1,
-          }),
-        );
-      }
-    },
-    clearFavourites: async () => {
-      const isConfirmed = await requestConfirmation({
-        title: t('favourites.clear.title'),
-        message: t('favourites.clear.message'),
-        confirmLabel: t('favourites.clear.action'),
-        cancelLabel: t('common.cancel'),
-      });
-      if (isConfirmed) {
-        clearFavourites();
-      }
-    },
-  };
+        if (isConfirmed) {
+          clearFavourites();
+        }
+      },
+    };
+  }, [
+    addFavourite,
+    clearFavourites,
+    dismissToast,
+    moveFavourite,
+    network,
+    removeFavourite,
+    requestConfirmation,
+    restoreFavourite,
+    showToast,
+    t,
+  ]);
 }

@@ -13,18 +13,19 @@ import { SPACING } from '@/constants/theme';
 import { useOpenStationDetail } from '@/hooks/useOpenStationDetail';
 
 const SEARCH_MODES = ['name', 'line', 'favourites'] as const;
+type SearchMode = (typeof SEARCH_MODES)[number];
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const openStationDetail = useOpenStationDetail();
-  const [mode, setMode] = useState<(typeof SEARCH_MODES)[number]>('name');
+  const [mode, setMode] = useState<SearchMode>('name');
   const [query, setQuery] = useState('');
 
   return (
     <KeyboardAvoidingScreen>
       <TabHeader title={t('common.tabs.Search')} />
       <View style={styles.modePicker}>
-        <SegmentedPicker
+        <SegmentedPicker<SearchMode>
           label={t('search.modes.label')}
           options={SEARCH_MODES.map((value) => ({ value, label: t(`search.modes.${value}`) }))}
           value={mode}

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import { Keyboard } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -17,6 +18,7 @@ export function CardList<Item>(listProps: CardListProps<Item>): ReactNode {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
       {...listProps}

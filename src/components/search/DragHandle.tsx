@@ -46,7 +46,7 @@ export function DragHandle({ testID, index, isEnabled, controls }: DragHandlePro
 
   return (
     <GestureDetector gesture={drag}>
-      <View testID={testID}>
+      <View testID={testID} style={styles.target}>
         <DragHandleIcon />
       </View>
     </GestureDetector>
@@ -54,5 +54,6 @@ export function DragHandle({ testID, index, isEnabled, controls }: DragHandlePro
 }
 
 const styles = StyleSheet.create({
-  icon: { flexGrow: 1, width: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: SPACING.xs },
+  target: { flexDirection: 'row' },
+  icon: { width: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: SPACING.xs },
 });

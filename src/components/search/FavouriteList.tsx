@@ -1,17 +1,27 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFavouriteActions } from '@/hooks/useFavouriteActions';
 import { useRowDrag } from '@/hooks/useRowDrag';
 import type { Favourite } from '@/models/favourite';
+import type { RowMove } from '@/services/favourites/dragGeometry';
 
 import { CardList } from './CardList';
-import { DragHandle, DragHandleIcon } from './DragHandle';
+import { DragHandleIcon } from './DragHandle';
 import { DragPreview } from './DragPreview';
 import { FavouriteRow } from './FavouriteRow';
 import { FavouriteSummary } from './FavouriteSummary';
 import { ReorderableRow } from './ReorderableRow';
+
+interface FavouriteItem {
+  favourite: Favourite;
+  /**
+   * A type of its own keeps the dragged row, and its gesture, from being recycled off screen. It is
+   * part of the data because FlashList reassigns its cells only on new data or a scroll.
+   */
+  type: 'dragged' | 'static';
+}
 
 interface FavouriteListProps {
   favourites: Favourite[];
@@ -20,43 +30,48 @@ interface FavouriteListProps {
 }
 
 export function FavouriteList({ favourites, isEditing, footer }: FavouriteListProps): ReactNode {
-  const listRef = useRef<FlashListRef<Favourite>>(null);
+  const listRef = useRef<FlashListRef<FavouriteItem>>(null);
   const { moveFavourite } = useFavouriteActions();
-  const { drag, dragControls } = useRowDrag(listRef, ({ fromIndex, toIndex }) =>
-    moveFavourite(favourites[fromIndex], toIndex),
+  const dropFavourite = useCallback(
+    ({ fromIndex, toIndex }: RowMove) => moveFavourite(favourites[fromIndex], toIndex),
+    [favourites, moveFavourite],
   );
+  const { drag, dragControls } = useRowDrag(listRef, dropFavourite, !isEditing);
+  const draggedPosition = drag?.fromIndex ?? null;
+  const items = useMemo(
+    () =>
+      favourites.map((favourite): FavouriteItem => ({
+        favourite,
+        type: favourite.position === draggedPosition ? 'dragged' : 'static',
+      })),
+    [draggedPosition, favourites],
+  );
+  // Undefined for one render when a second finger shortens the list during a drag.
+  const draggedFavourite = drag && favourites.at(drag.fromIndex);
 
   return (
     <View style={styles.container}>
       <CardList
         ref={listRef}
-        data={favourites}
-        keyExtractor={(favourite) => favourite.stationId}
-        // A type of its own keeps the dragged row, and its gesture, from being recycled off screen.
-        getItemType={(_favourite, index) => (index === drag?.fromIndex ? 'dragged' : 'static')}
+        data={items}
+        keyExtractor={({ favourite }) => favourite.stationId}
+        getItemType={({ type }) => type}
         ListFooterComponent={footer}
-        renderItem={({ item: favourite, index }) => (
+        renderItem={({ item: { favourite }, index }) => (
           <ReorderableRow index={index} rowCount={favourites.length} drag={drag}>
             <FavouriteRow
               favourite={favourite}
               isLast={index === favourites.length - 1}
               isEditing={isEditing}
-              canSwipe={drag === null}
-              dragHandle={
-                <DragHandle
-                  testID={`drag-${favourite.stationId}`}
-                  index={index}
-                  isEnabled={drag === null || drag.fromIndex === index}
-                  controls={dragControls}
-                />
-              }
+              draggedPosition={draggedPosition}
+              dragControls={dragControls}
             />
           </ReorderableRow>
         )}
       />
-      {drag && (
+      {drag && draggedFavourite && (
         <DragPreview startTop={drag.startTop} translationY={dragControls.translationY}>
-          <FavouriteSummary favourite={favourites[drag.fromIndex]} controls={<DragHandleIcon />} />
+          <FavouriteSummary favourite={draggedFavourite} controls={<DragHandleIcon />} />
         </DragPreview>
       )}
     </View>

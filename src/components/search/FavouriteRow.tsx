@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,28 +6,31 @@ import { IconButton } from '@/components/common/IconButton';
 import { useNetwork } from '@/contexts/networkContext';
 import { useFavouriteActions } from '@/hooks/useFavouriteActions';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { RowDragControls } from '@/hooks/useRowDrag';
 import type { Favourite } from '@/models/favourite';
 import { getFavouriteName } from '@/services/favourites/getFavouriteName';
 
+import { DragHandle } from './DragHandle';
 import { FavouriteSummary } from './FavouriteSummary';
 import { SwipeToRemove } from './SwipeToRemove';
 
 interface FavouriteRowProps {
   favourite: Favourite;
   isLast: boolean;
-  /** Replaces `dragHandle` with a button for each action. */
+  /** Replaces the drag handle with a button for each action. */
   isEditing: boolean;
-  canSwipe: boolean;
-  dragHandle: ReactNode;
+  /** Position of the row that is being dragged. Every other gesture is disabled meanwhile. */
+  draggedPosition: number | null;
+  dragControls: RowDragControls;
 }
 
 /** Offers moving and removal by gesture, by button and as screen-reader actions. */
-export function FavouriteRow({
+export const FavouriteRow = memo(function FavouriteRow({
   favourite,
   isLast,
   isEditing,
-  canSwipe,
-  dragHandle,
+  draggedPosition,
+  dragControls,
 }: FavouriteRowProps): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
@@ -56,6 +59,15 @@ export function FavouriteRow({
     },
   ] as const;
 
+  const dragHandle = (
+    <DragHandle
+      testID={`drag-${stationId}`}
+      index={position}
+      isEnabled={draggedPosition === null || draggedPosition === position}
+      controls={dragControls}
+    />
+  );
+
   const editButtons = (
     <View style={styles.editButtons}>
       {actions.map(({ name, icon, isEnabled, onPress }) => (
@@ -78,23 +90,26 @@ export function FavouriteRow({
     <SwipeToRemove
       key={stationId}
       gestureTestId={`swipe-${stationId}`}
-      isEnabled={canSwipe}
+      isEnabled={draggedPosition === null}
       onRemove={() => removeFavourite(favourite)}
     >
-      <FavouriteSummary
-        favourite={favourite}
-        controls={isEditing ? editButtons : dragHandle}
-        isStacked={isEditing && isLargeText}
-        accessibilityActions={actions
-          .filter(({ isEnabled }) => isEnabled)
-          .map(({ name }) => ({ name, label: t(`favourites.actions.${name}`) }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
-        }
-      />
+      {(isSwiping) => (
+        <FavouriteSummary
+          isPressable={!isSwiping}
+          favourite={favourite}
+          controls={isEditing ? editButtons : dragHandle}
+          isStacked={isEditing && isLargeText}
+          accessibilityActions={actions
+            .filter(({ isEnabled }) => isEnabled)
+            .map(({ name }) => ({ name, label: t(`favourites.actions.${name}`) }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
+          }
+        />
+      )}
     </SwipeToRemove>
   );
-}
+});
 
 const styles = StyleSheet.create({
   editButtons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { useNetwork } from '@/contexts/networkContext';
 import { useOpenStationDetail } from '@/hooks/useOpenStationDetail';
 import type { Favourite } from '@/models/favourite';
 import { getFavouriteName } from '@/services/favourites/getFavouriteName';
 
+import { RowIcon } from './RowIcon';
 import { StationRow } from './StationRow';
 
 interface FavouriteSummaryProps extends AccessibilityProps {
@@ -16,6 +16,7 @@ interface FavouriteSummaryProps extends AccessibilityProps {
   /** Shown beside the station, or below it when `isStacked`. */
   controls: ReactNode;
   isStacked?: boolean;
+  isPressable?: boolean;
 }
 
 /** The favourite's station, or a notice when the dataset no longer has it. */
@@ -23,6 +24,7 @@ export function FavouriteSummary({
   favourite,
   controls,
   isStacked,
+  isPressable,
   ...accessibilityProps
 }: FavouriteSummaryProps): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +36,11 @@ export function FavouriteSummary({
     <View style={!isStacked && styles.row}>
       <View style={!isStacked && styles.station}>
         {station ? (
-          <StationRow station={station} onSelect={openStationDetail} {...accessibilityProps} />
+          <StationRow
+            station={station}
+            onSelect={(stationId) => isPressable && openStationDetail(stationId)}
+            {...accessibilityProps}
+          />
         ) : (
           <ListRow
             accessible
@@ -42,7 +48,7 @@ export function FavouriteSummary({
             aria-label={`${name}, ${t('favourites.unavailable')}`}
             title={name}
             subtitle={t('favourites.unavailable')}
-            trailing={<IconTile name="warning" tone="warning" />}
+            trailing={<RowIcon name="warning" tone="warning" />}
             {...accessibilityProps}
           />
         )}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import type { IconName } from '@/components/common/Icon';
-import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { useDescribeLines } from '@/hooks/useDescribeLines';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -13,6 +12,7 @@ import type { Station } from '@/models/station';
 import { formatDistance } from '@/utils/format';
 
 import { BadgedLabel } from './BadgedLabel';
+import { RowIcon } from './RowIcon';
 
 const CATEGORY_ICONS: Record<LandmarkCategory, IconName> = {
   airport: 'airplane',
@@ -49,7 +49,7 @@ export function LandmarkRow({ landmark, station, onSelect }: LandmarkRowProps): 
   return (
     <ListRow
       aria-label={[landmark.name, stationDistance, describeLines(station.lineIds)].join(', ')}
-      leading={<IconTile name={CATEGORY_ICONS[landmark.category]} tone="success" />}
+      leading={<RowIcon name={CATEGORY_ICONS[landmark.category]} tone="success" />}
       title={landmark.name}
       onPress={() => onSelect(station.id)}
     >

@@ -6,7 +6,6 @@ import { Icon } from '@/components/common/Icon';
 import { LineBadge } from '@/components/common/LineBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { useNetwork } from '@/contexts/networkContext';
-import { useDescribeLineExtent } from '@/hooks/useDescribeLineExtent';
 import { getLineDiagrams } from '@/services/lines/lineDiagram';
 
 import { CardList } from './CardList';
@@ -15,7 +14,6 @@ import { CardRow } from './CardRow';
 export function LineList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const describeLineExtent = useDescribeLineExtent();
   const diagrams = [...getLineDiagrams(useNetwork()).values()];
   return (
     <CardList
@@ -24,13 +22,12 @@ export function LineList(): ReactNode {
       renderItem={({ item: diagram, index }) => {
         const { shortName } = diagram.line;
         const title = t('common.line', { name: shortName });
-        const extent = describeLineExtent(diagram);
         return (
           <CardRow isFirst={index === 0} isLast={index === diagrams.length - 1}>
             <ListRow
-              aria-label={`${title}, ${extent}`}
+              aria-label={`${title}, ${diagram.name}`}
               title={title}
-              subtitle={extent}
+              subtitle={diagram.name}
               leading={<LineBadge line={diagram.line} size="large" />}
               trailing={<Icon name="chevron-forward" size="small" colour="textSecondary" />}
               onPress={() => navigation.navigate('LineDetail', { shortName })}

@@ -5,17 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconLabel } from '@/components/station/IconLabel';
 import { SPACING } from '@/constants/theme';
-import { useDescribeLineExtent } from '@/hooks/useDescribeLineExtent';
 import type { LineDiagram } from '@/services/lines/lineDiagram';
 import { isStepFree } from '@/services/network/networkQueries';
 
 export function LineSummary({ diagram }: { diagram: LineDiagram }): ReactNode {
   const { t } = useTranslation();
-  const describeLineExtent = useDescribeLineExtent();
   const stepFreeCount = diagram.stops.filter(({ station }) => isStepFree(station)).length;
   return (
     <View style={styles.summary}>
-      <AppText variant="subheading">{describeLineExtent(diagram)}</AppText>
+      <AppText variant="subheading">{diagram.name}</AppText>
       <View style={styles.counts}>
         <IconLabel
           icon="subway-outline"

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { useToastStore } from '@/contexts/storesContext';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -11,6 +10,8 @@ import { useNearestStation } from '@/hooks/useNearestStation';
 import { useTheme } from '@/hooks/useTheme';
 import type { StationId } from '@/models/identifiers';
 import { formatDistance } from '@/utils/format';
+
+import { RowIcon } from './RowIcon';
 
 /** Asks for the position only when pressed. */
 export function NearestStationRow({
@@ -45,7 +46,7 @@ export function NearestStationRow({
         title={t('search.nearest.title')}
         subtitle={statusText}
         leading={
-          hasFailed ? <IconTile name="warning" tone="warning" /> : <IconTile name="navigate" />
+          hasFailed ? <RowIcon name="warning" tone="warning" /> : <RowIcon name="navigate" />
         }
         trailing={isLocating && <ActivityIndicator aria-hidden color={colours.accent} />}
         onPress={requestNearestStation}

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import type { RowDrag } from '@/hooks/useRowDrag';
+import type { RowDrag } from '@/hooks/rowDragController';
 import { getRowShift } from '@/services/favourites/dragGeometry';
 
 import { CardRow } from './CardRow';

@@ -2,13 +2,13 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/common/IconTile';
 import type { StationId } from '@/models/identifiers';
 import { getResultKey, type SearchResult } from '@/services/search/searchResult';
 
 import { CardList } from './CardList';
 import { CardRow } from './CardRow';
 import { LandmarkRow } from './LandmarkRow';
+import { RowIcon } from './RowIcon';
 import { SearchMessage } from './SearchMessage';
 import { StationRow } from './StationRow';
 
@@ -34,7 +34,7 @@ const SearchResultRow = memo(function SearchResultRow({
           ? t('search.formerName', { name: result.formerName })
           : undefined
       }
-      leading={<IconTile name="subway" />}
+      leading={<RowIcon name="subway" />}
       onSelect={onSelect}
     />
   );

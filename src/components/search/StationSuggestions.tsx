@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/common/IconTile';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SPACING } from '@/constants/theme';
 import { useNetwork } from '@/contexts/networkContext';
@@ -12,6 +11,7 @@ import { suggestStations } from '@/services/search/suggestStations';
 
 import { CardList } from './CardList';
 import { CardRow } from './CardRow';
+import { RowIcon } from './RowIcon';
 import { SearchMessage } from './SearchMessage';
 import { StationRow } from './StationRow';
 
@@ -53,7 +53,7 @@ export function StationSuggestions({ header, onSelect }: StationSuggestionsProps
             <CardRow isFirst={isFirst} isLast={suggestions[index + 1]?.source !== source}>
               <StationRow
                 station={station}
-                leading={<IconTile name={icon} tone={tone} />}
+                leading={<RowIcon name={icon} tone={tone} />}
                 onSelect={onSelect}
               />
             </CardRow>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -14,11 +14,13 @@ const REMOVAL_DISTANCE = 110;
 const PROJECTION_SECONDS = 0.08;
 const SLIDE_TIMING = { duration: 160 };
 
-interface SwipeToRemoveProps extends PropsWithChildren {
+interface SwipeToRemoveProps {
   gestureTestId: string;
   isEnabled: boolean;
   /** Returns false when the row stays in the list. */
   onRemove(): boolean;
+  /** `isSwiping` lasts until the row is at rest, so that the release does not count as a press. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 /** Holds the row's horizontal offset: in a recycling list, give it the item's key. */
@@ -31,9 +33,11 @@ export function SwipeToRemove({
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
   const offsetX = useSharedValue(0);
+  const [isSwiping, setIsSwiping] = useState(false);
 
-  function completeSwipe(): void {
-    if (!onRemove()) {
+  function completeSwipe(removesRow: boolean): void {
+    setIsSwiping(false);
+    if (removesRow && !onRemove()) {
       offsetX.set(withTiming(0, SLIDE_TIMING));
     }
   }
@@ -43,6 +47,9 @@ export function SwipeToRemove({
     .enabled(isEnabled)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      scheduleOnRN(setIsSwiping, true);
+    })
     .onUpdate(({ translationX }) => {
       offsetX.set(Math.min(0, translationX));
     })
@@ -51,8 +58,8 @@ export function SwipeToRemove({
         isReleased && translationX + velocityX * PROJECTION_SECONDS < -REMOVAL_DISTANCE;
       offsetX.set(
         withTiming(removesRow ? -windowWidth : 0, SLIDE_TIMING, (isFinished) => {
-          if (removesRow && isFinished) {
-            scheduleOnRN(completeSwipe);
+          if (isFinished) {
+            scheduleOnRN(completeSwipe, removesRow);
           }
         }),
       );
@@ -68,7 +75,7 @@ export function SwipeToRemove({
         <Animated.View style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]}>
           <Icon name="trash" colour="onFill" />
         </Animated.View>
-        <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, contentStyle]}>{children(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );

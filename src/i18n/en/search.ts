@@ -29,7 +29,6 @@ export const search = {
     found: '{{station}} is your nearest station, about {{distance}} away',
   },
   line: {
-    circular: 'Circular line',
     stationCount_one: '{{count}} station',
     stationCount_other: '{{count}} stations',
     stepFreeCount: '{{count}} step-free',

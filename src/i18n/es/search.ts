@@ -40,7 +40,6 @@ export const search: typeof english = {
     found: '{{station}} es tu estación más cercana, a unos {{distance}}',
   },
   line: {
-    circular: 'Línea circular',
     stationCount_one: '{{count}} estación',
     stationCount_other: '{{count}} estaciones',
     stepFreeCount: '{{count}} sin escalones',

@@ -19,6 +19,8 @@ export interface DiagramStop {
 export interface LineDiagram {
   /** The first section. */
   line: Line;
+  /** The termini, or a circular line's own name. */
+  name: string;
   stops: DiagramStop[];
 }
 
@@ -70,7 +72,11 @@ function createDiagram(network: MetroNetwork, sections: Line[]): LineDiagram {
       };
     }),
   );
-  return { line: sections[0], stops };
+  const [line] = sections;
+  const terminusNames = stops
+    .filter((stop) => stop.railPosition !== 'middle')
+    .map((stop) => stop.station.name);
+  return { line, name: line.isCircular ? line.name : terminusNames.join(' – '), stops };
 }
 
 /** Returns the diagrams by `shortName`, in display order. */

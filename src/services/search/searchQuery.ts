@@ -4,8 +4,8 @@ import { ABBREVIATIONS, GENERIC_WORDS, NUMBER_SPELLINGS, STOP_WORDS } from './vo
 
 const MIN_QUERY_LENGTH = 2;
 
-/** What `normalizeText` leaves of "c/". As a prefix it would match every word with that initial. */
-const LEADING_STREET_ABBREVIATION = /^c (?=\S{2})/;
+/** "c/" stands for "calle". Its letter alone would match every word with that initial. */
+const LEADING_STREET_ABBREVIATION = /^\s*c\s*\//i;
 
 export interface QueryWord {
   text: string;
@@ -17,7 +17,7 @@ export interface QueryWord {
 export interface SearchQuery {
   /** The words in typed order, without spaces. */
   phrase: string;
-  /** Required words first, then longest first, so that a short prefix takes no longer word's match. */
+  /** In matching order: required before optional, then long before short. */
   words: QueryWord[];
 }
 
@@ -34,14 +34,16 @@ function isGenericWord({ spellings }: QueryWord): boolean {
   return spellings.some((spelling) => GENERIC_WORDS.some((word) => word.startsWith(spelling)));
 }
 
-/** Omits the generic and stop words that precede the name, and a generic word that follows it. */
+/** Omits the generic and stop words around the name. Keeps the last word when there is no other. */
 function omitGenericWords(words: QueryWord[]): QueryWord[] {
-  const lastIndex = words.length - 1;
-  const nameIndex = words.findIndex(
-    (word, index) => index === lastIndex || !(word.isOptional || isGenericWord(word)),
-  );
-  const hasGenericSuffix = nameIndex < lastIndex && isGenericWord(words[lastIndex]);
-  return words.slice(nameIndex, hasGenericSuffix ? lastIndex : undefined);
+  const specificFlags = words.map((word) => !word.isOptional && !isGenericWord(word));
+  return specificFlags.includes(true)
+    ? words.slice(specificFlags.indexOf(true), specificFlags.lastIndexOf(true) + 1)
+    : words.slice(-1);
+}
+
+function splitQuery(text: string): string[] {
+  return splitWords(normalizeText(text.replace(LEADING_STREET_ABBREVIATION, '')));
 }
 
 function createQuery(words: QueryWord[]): SearchQuery {
@@ -57,12 +59,12 @@ function createQuery(words: QueryWord[]): SearchQuery {
 
 /** Returns true when `text` has at least two letters or digits. */
 export function isSearchable(text: string): boolean {
-  return splitWords(normalizeText(text)).join('').length >= MIN_QUERY_LENGTH;
+  return splitQuery(text).join('').length >= MIN_QUERY_LENGTH;
 }
 
 /** Returns the query as typed and, when it has generic words, the query without them. */
 export function parseQueries(text: string): SearchQuery[] {
-  const texts = splitWords(normalizeText(text).replace(LEADING_STREET_ABBREVIATION, ''));
+  const texts = splitQuery(text);
   const hasRequiredWord = texts.some((word) => !STOP_WORDS.has(word));
   const words = texts.map((word) => ({
     text: word,

@@ -1,11 +1,12 @@
 import type { MetroNetwork } from '@/models/network';
 
-import { rankEntry } from './rankEntry';
+import { rankEntry, WHOLE_STATION_RANK } from './rankEntry';
 import { findEntries, getSearchIndex, type SearchEntry, type SearchIndex } from './searchIndex';
 import { isSearchable, parseQueries, type SearchQuery } from './searchQuery';
 import type { SearchResult } from './searchResult';
 
 const MIN_TYPO_QUERY_LENGTH = 3;
+const MIN_MISTYPED_NAME_LENGTH = 5;
 
 interface Match {
   entry: SearchEntry;
@@ -22,6 +23,9 @@ function compareMatches(first: Match, second: Match): number {
 }
 
 function findMatches(index: SearchIndex, query: SearchQuery, allowsTypo: boolean): Match[] {
+  if (allowsTypo && query.phrase.length < MIN_TYPO_QUERY_LENGTH) {
+    return [];
+  }
   // Every match contains either the phrase or the first required word.
   const prefixes = new Set([query.phrase, ...query.words[0].spellings]);
   const candidates = new Set(
@@ -30,6 +34,26 @@ function findMatches(index: SearchIndex, query: SearchQuery, allowsTypo: boolean
   return [...candidates]
     .map((entry) => ({ entry, rank: rankEntry(entry, query, allowsTypo) }))
     .filter(({ rank }) => rank < Infinity);
+}
+
+/** Tries each query as typed, then each with one typo, and stops at the first that matches. */
+function findBestMatches(index: SearchIndex, queries: SearchQuery[]): Match[] {
+  for (const allowsTypo of [false, true]) {
+    for (const query of queries) {
+      const matches = findMatches(index, query, allowsTypo);
+      if (matches.length > 0) {
+        return matches.sort(compareMatches);
+      }
+    }
+  }
+  return [];
+}
+
+/** Finds whole station names with one typo, which a coincidental exact match would hide. */
+function findMistypedNames(index: SearchIndex, query: SearchQuery): Match[] {
+  return query.phrase.length >= MIN_MISTYPED_NAME_LENGTH
+    ? findMatches(index, query, true).filter(({ rank }) => rank === WHOLE_STATION_RANK)
+    : [];
 }
 
 function getDistinctResults(matches: Match[]): SearchResult[] {
@@ -44,25 +68,16 @@ function getDistinctResults(matches: Match[]): SearchResult[] {
 
 /**
  * Finds stations by name, alias or nearby landmark, best match first. Ignores accents, case,
- * punctuation, spacing, stop words and word order, and expands abbreviations. Only when nothing
- * matches does it omit generic words, and after that allow one typo.
+ * punctuation, spacing, stop words and word order, expands abbreviations and tolerates one typo.
  */
 export function searchStations(network: MetroNetwork, text: string): SearchResult[] {
   if (!isSearchable(text)) {
     return [];
   }
+  const index = getSearchIndex(network);
   const queries = parseQueries(text);
-  const attempts = [
-    ...queries.map((query) => ({ query, allowsTypo: false })),
-    ...queries
-      .filter(({ phrase }) => phrase.length >= MIN_TYPO_QUERY_LENGTH)
-      .map((query) => ({ query, allowsTypo: true })),
-  ];
-  for (const { query, allowsTypo } of attempts) {
-    const matches = findMatches(getSearchIndex(network), query, allowsTypo);
-    if (matches.length > 0) {
-      return getDistinctResults(matches.sort(compareMatches));
-    }
-  }
-  return [];
+  return getDistinctResults([
+    ...findBestMatches(index, queries),
+    ...findMistypedNames(index, queries[0]),
+  ]);
 }

@@ -14,10 +14,11 @@ export const GENERIC_WORDS: readonly string[] = [
   'paseo',
   'plaza',
   'puerta',
+  'renfe',
   'square',
   'station',
   'street',
-  'terminal',
+  'train',
 ];
 
 /** Abbreviations that are a prefix of their word (av, pl, univ, hosp) match without an entry. */
