@@ -9,6 +9,7 @@ import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { StackHeader } from '@/components/common/StackHeader';
 import { AppIdentity } from '@/components/info/AppIdentity';
 import { CreditsSection } from '@/components/info/CreditsSection';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const STATEMENTS = [
   { id: 'privacy', icon: 'lock-closed-outline' },
@@ -19,6 +20,7 @@ const STATEMENTS = [
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Screen>
       <StackHeader title={t('info.about.title')} />
@@ -31,7 +33,7 @@ export function AboutScreen(): ReactNode {
               accessible
               title={t(`info.about.statements.${id}.title`)}
               subtitle={t(`info.about.statements.${id}.message`)}
-              leading={<IconTile name={icon} />}
+              leading={!isLargeText && <IconTile name={icon} />}
             />
           ))}
         </ListSection>

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useMapHandoff } from '@/hooks/useMapHandoff';
 import type { Access, AccessKind } from '@/models/station';
 
@@ -22,6 +23,7 @@ const ACCESS_ICONS: Record<AccessKind, IconName> = {
 /** Row for a `ListSection`. An entrance with coordinates has its own walking handoff. */
 export function EntranceRow({ access }: { access: Access }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const openMapApp = useMapHandoff();
   const { name, address, kind, stepFree, lat, lon } = access;
   // An entrance that is named after its street needs only the address.
@@ -31,7 +33,11 @@ export function EntranceRow({ access }: { access: Access }): ReactNode {
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconTile name={ACCESS_ICONS[kind]} tone={stepFree ? 'success' : 'accent'} />}
+      leading={
+        !isLargeText && (
+          <IconTile name={ACCESS_ICONS[kind]} tone={stepFree ? 'success' : 'accent'} />
+        )
+      }
       trailing={
         lat !== null &&
         lon !== null && (

@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   cell: {
+    alignItems: 'center',
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingRight: SPACING.xs,
