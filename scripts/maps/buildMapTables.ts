@@ -1,8 +1,7 @@
 import type { MapTables, TransitTables } from '@/models/dataset';
-import type { Segment } from '@/models/line';
 import { MAP_STYLE_IDS, type MapPoint, type MapSegment } from '@/models/map';
 
-import { type LayoutNode, readLayout } from './layout/mapLayout';
+import { readLayout, splitAtStops } from './layout/mapLayout';
 import { createNetworkGeometry, type NetworkGeometry } from './layout/networkGeometry';
 import { getMeanPoint, toCoordinatePair } from './layout/polyline';
 
@@ -17,14 +16,6 @@ function createMapPoints({ layout, markers }: NetworkGeometry): MapPoint[] {
   });
 }
 
-/** Returns the nodes of `segment`, or null unless its stations are consecutive stops of `nodes`. */
-function findSegmentNodes(nodes: readonly LayoutNode[], segment: Segment): LayoutNode[] | null {
-  const startIndex = nodes.findIndex((node) => node.stationId === segment.fromStationId);
-  const endIndex = nodes.findIndex((node, index) => index > startIndex && node.stationId);
-  const isMatch = startIndex >= 0 && nodes[endIndex]?.stationId === segment.toStationId;
-  return isMatch ? nodes.slice(startIndex, endIndex + 1) : null;
-}
-
 function createLineSegments(
   { layout, lines }: NetworkGeometry,
   transit: TransitTables,
@@ -34,12 +25,14 @@ function createLineSegments(
     const lineIds = transit.lines
       .filter((line) => line.shortName === shortName)
       .map(({ id }) => id);
-    const reversedNodes = [...nodes].reverse();
+    const paths = [nodes, [...nodes].reverse()].flatMap(splitAtStops);
     return transit.segments
       .filter((segment) => segment.direction === 'A' && lineIds.includes(segment.lineId))
-      .map((segment) => {
-        const { lineId, fromStationId, toStationId } = segment;
-        const path = findSegmentNodes(nodes, segment) ?? findSegmentNodes(reversedNodes, segment);
+      .map(({ lineId, fromStationId, toStationId }) => {
+        const path = paths.find(
+          (candidate) =>
+            candidate[0].stationId === fromStationId && candidate.at(-1)?.stationId === toStationId,
+        );
         if (!path) {
           throw new Error(
             `Layout "${styleId}" has no segment from "${fromStationId}" to "${toStationId}" on line "${shortName}"`,

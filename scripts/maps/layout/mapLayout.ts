@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { StationId } from '@/models/identifiers';
@@ -50,10 +50,30 @@ export interface MapLayout extends LayoutMetrics {
   river?: CoordinatePair[];
 }
 
-export function getLayoutPath(styleId: MapStyleId): string {
+/** Splits a line into its paths between consecutive stops. Each path includes both stops. */
+export function splitAtStops(nodes: readonly LayoutNode[]): LayoutNode[][] {
+  const stopIndexes = nodes.flatMap((node, index) => (node.stationId ? [index] : []));
+  return stopIndexes
+    .slice(1)
+    .map((endIndex, index) => nodes.slice(stopIndexes[index], endIndex + 1));
+}
+
+export function getCanvasBox({ width, height }: MapLayout): Box {
+  return { x: 0, y: 0, w: width, h: height };
+}
+
+function getLayoutPath(styleId: MapStyleId): string {
   return path.join(LAYOUT_DIRECTORY, `${styleId}-layout.json`);
 }
 
 export function readLayout(styleId: MapStyleId): MapLayout {
   return JSON.parse(readFileSync(getLayoutPath(styleId), 'utf8'));
+}
+
+/** Writes `layout` with each innermost object on one line, which keeps its diffs reviewable. */
+export function writeLayout(layout: MapLayout): void {
+  const json = JSON.stringify(layout, null, 2).replace(/\{[^{}]*\}/g, (object) =>
+    JSON.stringify(JSON.parse(object)),
+  );
+  writeFileSync(getLayoutPath(layout.styleId), `${json}\n`);
 }

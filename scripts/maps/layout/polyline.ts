@@ -1,5 +1,5 @@
 import type { Box, Point } from '@/models/map';
-import { getDistance } from '@/services/map/boxGeometry';
+import { containsPoint, getBoxCorners, getDistance } from '@/services/map/boxGeometry';
 
 import type { CoordinatePair } from './mapLayout';
 
@@ -30,6 +30,10 @@ export function getMeanPoint(points: readonly Point[]): Point {
 
 export function createCentredBox(centre: Point, w: number, h: number = w): Box {
   return { x: centre.x - w / 2, y: centre.y - h / 2, w, h };
+}
+
+export function containsBox(outer: Box, inner: Box): boolean {
+  return getBoxCorners(inner).every((corner) => containsPoint(outer, corner));
 }
 
 /** Returns points at intervals of `spacing` along the polyline, including both of its ends. */

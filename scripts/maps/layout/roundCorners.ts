@@ -53,6 +53,8 @@ function flattenArc(
 /** Replaces every bend with a flattened arc of at most `radius`. Stops keep their positions. */
 export function roundCorners(nodes: readonly LayoutNode[], radius: number): LayoutNode[] {
   return nodes.flatMap((node, index) =>
-    node.stationId ? [node] : flattenArc(nodes[index - 1], node, nodes[index + 1], radius),
+    node.stationId || index === 0 || index === nodes.length - 1
+      ? [node]
+      : flattenArc(nodes[index - 1], node, nodes[index + 1], radius),
   );
 }
