@@ -18,9 +18,13 @@ interface LineColours {
   stroke: string;
 }
 
+/** Rounds the red, green and blue `channels` (0 to 255) to a `#rrggbb` colour. */
+export function formatHexColour(channels: readonly number[]): string {
+  return `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
+}
+
 function shadeColour(colour: string): string {
-  const channels = parseHexColour(colour).map((channel) => Math.round(channel * SHADE_FACTOR));
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+  return formatHexColour(parseHexColour(colour).map((channel) => channel * SHADE_FACTOR));
 }
 
 /** Derives legible drawing colours from a line's `#RRGGBB` colour, preferring white text. */

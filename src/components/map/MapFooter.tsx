@@ -1,16 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/common/AppText';
 import { MAP_CONTROL_MARGIN, SIDE_CARD_WIDTH } from '@/constants/mapControls';
-import { RADII, SPACING } from '@/constants/theme';
-import { createStylesHook } from '@/hooks/useTheme';
+import { SPACING } from '@/constants/theme';
 import { VIEWPORT_CENTRE, ZOOM_STEP_FACTOR } from '@/services/map/camera';
 import { getNetworkCamera, hasSideLayout } from '@/services/map/mapScene';
 import { playSelectionHaptic } from '@/utils/haptics';
 
+import { MapAttribution } from './MapAttribution';
 import { MapButton } from './MapButton';
 import type { MapLayerProps } from './mapLayerProps';
 
@@ -21,7 +20,6 @@ export function MapFooter({
   children,
 }: PropsWithChildren<MapLayerProps>): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   const { attribution } = scene.imageSet;
   const isSideLayout = hasSideLayout(scene.viewport);
@@ -41,16 +39,7 @@ export function MapFooter({
       <View style={styles.row}>
         {isSideLayout && children && <View style={styles.sidePanel}>{children}</View>}
         <View style={styles.attributionSlot}>
-          {attribution !== null && (
-            <AppText
-              variant="caption"
-              colour="textSecondary"
-              maxFontSizeMultiplier={1}
-              style={styles.attribution}
-            >
-              {attribution}
-            </AppText>
-          )}
+          {attribution !== null && <MapAttribution attribution={attribution} />}
         </View>
         <View style={styles.buttons}>
           <MapButton icon="add" label={t('map.zoomIn')} onPress={() => zoomMap(ZOOM_STEP_FACTOR)} />
@@ -67,7 +56,7 @@ export function MapFooter({
   );
 }
 
-const useStyles = createStylesHook(({ colours }) => ({
+const styles = StyleSheet.create({
   footer: {
     position: 'absolute',
     bottom: 0,
@@ -77,13 +66,6 @@ const useStyles = createStylesHook(({ colours }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
   sidePanel: { width: SIDE_CARD_WIDTH },
-  attributionSlot: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
-  attribution: {
-    overflow: 'hidden',
-    paddingHorizontal: SPACING.xs + SPACING.xxs,
-    paddingVertical: SPACING.xxs,
-    borderRadius: RADII.badge,
-    backgroundColor: colours.glassOpaque,
-  },
+  attributionSlot: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
   buttons: { gap: SPACING.sm, pointerEvents: 'box-none' },
-}));
+});

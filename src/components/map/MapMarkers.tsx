@@ -5,11 +5,10 @@ import { RADII, SHADOWS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useNetwork } from '@/contexts/networkContext';
 import { useMapFontScale } from '@/hooks/useMapFontScale';
 import { createStylesHook } from '@/hooks/useTheme';
-import type { Point } from '@/models/map';
 import type { Camera } from '@/services/map/camera';
 import { isLabelReadable, type MapMarker, MARKER_BOXES } from '@/services/map/mapMarkers';
 import { getUncoveredBox } from '@/services/map/mapScene';
-import { positionNameTags } from '@/services/map/nameTagLayout';
+import { positionNameTags, type TagObstacles } from '@/services/map/nameTagLayout';
 import { getStation } from '@/services/network/networkQueries';
 
 import { MapAnchor } from './MapAnchor';
@@ -18,17 +17,15 @@ import { MapText } from './MapText';
 import { MarkerSymbol } from './MarkerSymbol';
 
 /** Upper estimate of a name's mean character width, in ems. */
-const CHARACTER_WIDTH = 0.62;
+const CHARACTER_WIDTH = 0.65;
 
 /** By horizontal side. A tag that is narrower than its estimate stays next to its marker. */
 const TAG_ALIGNMENTS = { '-1': 'flex-end', 0: 'center', 1: 'flex-start' } as const;
 
-interface MapMarkersProps extends MapLayerProps {
+interface MapMarkersProps extends MapLayerProps, TagObstacles {
   /** The camera for which the name tags are laid out. */
   snapshot: Camera;
   markers: readonly MapMarker[];
-  /** Polylines, in map units, that the name tags should not hide. */
-  paths?: readonly Point[][];
 }
 
 /** Draws `markers`, each with a name tag where the image's own label cannot be read. */
@@ -37,7 +34,7 @@ export function MapMarkers({
   camera: { liveCamera },
   snapshot,
   markers,
-  paths = [],
+  ...obstacles
 }: MapMarkersProps): ReactNode {
   const styles = useStyles();
   const network = useNetwork();
@@ -57,7 +54,7 @@ export function MapMarkers({
       camera: snapshot,
       screenBox: getUncoveredBox(scene.viewport, scene.controlInsets),
       markers,
-      paths,
+      ...obstacles,
     },
   );
 

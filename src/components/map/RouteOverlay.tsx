@@ -17,8 +17,8 @@ import { MapMarkers } from './MapMarkers';
 import { MapPlane } from './MapPlane';
 import { RouteStrokes } from './RouteStrokes';
 
-/** Alpha channel (74%) of the background colour that dims the map. */
-const SCRIM_ALPHA_HEX = 'BD';
+/** Alpha channel (70%) of the background colour that dims the map. */
+const SCRIM_ALPHA_HEX = 'B3';
 
 /** In map units. */
 const LABEL_PADDING = 1;
@@ -47,7 +47,8 @@ export function RouteOverlay({ scene, camera, drawing }: RouteOverlayProps): Rea
   const snapshot = useCameraSnapshot(camera, needsRedraw);
   const { scale } = snapshot;
   const frame = getOverlayFrame(snapshot, viewport, bounds);
-  const labelHoles = getUndimmedLabelBoxes(scene, drawing, scale)
+  const labelBoxes = getUndimmedLabelBoxes(scene, drawing, scale);
+  const labelHoles = labelBoxes
     .map((box) => formatRoundedBox(expandBox(box, LABEL_PADDING), LABEL_CORNER_RADIUS))
     .join('');
 
@@ -85,6 +86,7 @@ export function RouteOverlay({ scene, camera, drawing }: RouteOverlayProps): Rea
         camera={camera}
         snapshot={snapshot}
         markers={getRouteMarkers(drawing)}
+        labelBoxes={labelBoxes}
         paths={drawing.paths.map((path) => path.stops)}
       />
     </>

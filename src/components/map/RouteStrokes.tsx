@@ -1,14 +1,26 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
+import { THEMES } from '@/constants/theme';
 import { useNetwork } from '@/contexts/networkContext';
 import { useTheme } from '@/hooks/useTheme';
 import type { MapImageSet } from '@/models/mapImages';
-import type { RouteDrawing, RoutePath, RouteWaypoint } from '@/services/map/routeDrawing';
+import {
+  getSeparatedStops,
+  type RouteDrawing,
+  type RoutePath,
+  type RouteWaypoint,
+} from '@/services/map/routeDrawing';
 import { getRouteStrokeSizes } from '@/services/map/routeStrokeSizes';
+import { getMapStrokeColour } from '@/services/map/strokeColour';
 import { formatPolyline } from '@/services/map/svgPaths';
 import { getLine } from '@/services/network/networkQueries';
-import { getLineColours } from '@/utils/lineColours';
+
+/** The images draw markers alike in both colour schemes. */
+const { surface: MARKER_FILL, text: MARKER_OUTLINE } = THEMES.light.colours;
+
+/** In stop radii. Closer stops are omitted, because they would break the line into dashes. */
+const MIN_STOP_SPACING = 3.5;
 
 interface CapsuleProps {
   waypoint: RouteWaypoint;
@@ -50,11 +62,13 @@ export function RouteStrokes({ drawing, imageSet, scale }: RouteStrokesProps): R
     scale,
   );
 
-  function renderPath({ lineId, points, stops }: RoutePath, index: number): ReactNode {
+  function renderPath(path: RoutePath, index: number): ReactNode {
+    const { lineId, points } = path;
+    const stops = getSeparatedStops(path, stopRadius * MIN_STOP_SPACING);
     const colour =
       lineId === null
         ? colours.textSecondary
-        : getLineColours(getLine(network, lineId).colour).stroke;
+        : getMapStrokeColour(getLine(network, lineId).colour, colourScheme, backgroundColour);
     return (
       <G key={index}>
         <Path
@@ -69,7 +83,7 @@ export function RouteStrokes({ drawing, imageSet, scale }: RouteStrokesProps): R
             cx={x}
             cy={y}
             r={stopRadius - outlineWidth / 2}
-            fill={backgroundColour}
+            fill={MARKER_FILL}
             stroke={colour}
             strokeWidth={outlineWidth}
           />
@@ -83,11 +97,11 @@ export function RouteStrokes({ drawing, imageSet, scale }: RouteStrokesProps): R
       {drawing.paths.map(renderPath)}
       {drawing.waypoints.slice(1, -1).map((waypoint) => (
         <G key={waypoint.stationId} testID={`map-transfer-${waypoint.stationId}`}>
-          <Capsule waypoint={waypoint} radius={transferRadius} colour={colours.text} />
+          <Capsule waypoint={waypoint} radius={transferRadius} colour={MARKER_OUTLINE} />
           <Capsule
             waypoint={waypoint}
             radius={transferRadius - outlineWidth}
-            colour={backgroundColour}
+            colour={MARKER_FILL}
           />
         </G>
       ))}

@@ -3,6 +3,7 @@ import type { Box, Point } from '@/models/map';
 import { containsPoint, expandBox, getDistance, intersectBoxes } from './boxGeometry';
 import { type Camera, toScreenPoint } from './camera';
 import { type MapMarker, MARKER_BOXES } from './mapMarkers';
+import { resamplePolyline } from './resamplePolyline';
 
 const TAG_GAP = 3;
 
@@ -39,29 +40,22 @@ export interface PositionedNameTag {
   horizontalSide: Alignment;
 }
 
-interface TagSurroundings {
+/** Content, in map units, that tags should not hide. */
+export interface TagObstacles {
+  paths?: readonly Point[][];
+  labelBoxes?: readonly Box[];
+}
+
+interface TagSurroundings extends TagObstacles {
   camera: Camera;
   /** Screen box that tags should stay in. */
   screenBox: Box;
   markers: readonly MapMarker[];
-  /** Polylines, in map units, that tags should not hide. */
-  paths: readonly Point[][];
 }
 
 function getOverlapArea(first: Box, second: Box): number {
   const overlap = intersectBoxes(first, second);
   return overlap ? overlap.w * overlap.h : 0;
-}
-
-function samplePath(screenPath: readonly Point[]): Point[] {
-  return screenPath.slice(1).flatMap((end, startIndex) => {
-    const start = screenPath[startIndex];
-    const sampleCount = Math.ceil(getDistance(start, end) / PATH_SAMPLE_SPACING);
-    return Array.from({ length: sampleCount }, (_, index) => ({
-      x: start.x + ((end.x - start.x) * index) / sampleCount,
-      y: start.y + ((end.y - start.y) * index) / sampleCount,
-    }));
-  });
 }
 
 function getCandidates({ marker, width, height }: NameTag): PositionedNameTag[] {
@@ -78,15 +72,25 @@ function getCandidates({ marker, width, height }: NameTag): PositionedNameTag[] 
 /** Gives each tag, in order, the side of its marker where it hides least and stays on screen. */
 export function positionNameTags(
   tags: readonly NameTag[],
-  { camera, screenBox, markers, paths }: TagSurroundings,
+  { camera, screenBox, markers, paths = [], labelBoxes = [] }: TagSurroundings,
 ): PositionedNameTag[] {
   const toScreenBox = (marker: MapMarker, box: Box): Box => {
     const anchor = toScreenPoint(camera, marker.point);
     return { ...box, x: box.x + anchor.x, y: box.y + anchor.y };
   };
-  const obstacles = markers.map((marker) => toScreenBox(marker, MARKER_BOXES[marker.kind]));
+  const obstacles = [
+    ...markers.map((marker) => toScreenBox(marker, MARKER_BOXES[marker.kind])),
+    ...labelBoxes.map((box) => ({
+      ...toScreenPoint(camera, box),
+      w: box.w * camera.scale,
+      h: box.h * camera.scale,
+    })),
+  ];
   const pathSamples = paths.flatMap((path) =>
-    samplePath(path.map((point) => toScreenPoint(camera, point))),
+    resamplePolyline(
+      path.map((point) => toScreenPoint(camera, point)),
+      PATH_SAMPLE_SPACING,
+    ),
   );
 
   function getCost(candidate: PositionedNameTag): number {

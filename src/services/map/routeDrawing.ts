@@ -4,7 +4,7 @@ import type { RouteResult, RouteStep } from '@/models/route';
 import { getRouteSteps } from '@/services/routing/routeSteps';
 import { groupBy } from '@/utils/collections';
 
-import { getBoundingBox, getBoxCorners } from './boxGeometry';
+import { getBoundingBox, getBoxCorners, getDistance } from './boxGeometry';
 import { getMapStation, getSegmentPath, type MapGeometry, type MapStation } from './mapGeometry';
 
 /** Drawn path of one ride, or of a corridor walk when `lineId` is null. */
@@ -93,4 +93,15 @@ export function createRouteDrawing(geometry: MapGeometry, route: RouteResult): R
     ...stations.flatMap((station) => getBoxCorners(station.labelBox)),
   ]);
   return { paths, waypoints, stations, bounds };
+}
+
+/** Returns both ends of the path, and each stop at least `minSpacing` from its neighbours. */
+export function getSeparatedStops({ stops }: RoutePath, minSpacing: number): RoutePath['stops'] {
+  return stops.filter(
+    (stop, index) =>
+      index === 0 ||
+      index === stops.length - 1 ||
+      Math.min(getDistance(stop, stops[index - 1]), getDistance(stop, stops[index + 1])) >=
+        minSpacing,
+  );
 }

@@ -8,7 +8,7 @@ const MARKER_EMPHASIS = 1.1;
 const OUTLINE_RATIO = 0.38;
 
 /** In screen points. */
-const MIN_SIZES = { lineWidth: 5, outlineWidth: 1.8, stopRadius: 3.1, transferRadius: 7 };
+const MIN_SIZES = { lineWidth: 5, outlineWidth: 1.7, stopRadius: 3.3, transferRadius: 7.5 };
 
 /** Returns sizes in map units that follow the image, and stop shrinking at `MIN_SIZES`. */
 export function getRouteStrokeSizes(
