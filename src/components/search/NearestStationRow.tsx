@@ -49,7 +49,7 @@ export function NearestStationRow({
           hasFailed ? <RowIcon name="warning" tone="warning" /> : <RowIcon name="navigate" />
         }
         trailing={isLocating && <ActivityIndicator aria-hidden color={colours.accent} />}
-        onPress={requestNearestStation}
+        onPress={() => void requestNearestStation()}
       />
     </Card>
   );

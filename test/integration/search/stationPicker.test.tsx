@@ -1,0 +1,120 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createFakeLocationProvider } from '../../fakes/fakeLocationProvider';
+import { createStorageWithFavourites } from '../../fixtures/storedFavourites';
+import { renderApp } from '../../support/renderApp';
+import { planRoute } from '../../support/routeActions';
+import { getRowNames, typeQuery } from '../../support/searchActions';
+import { openTab, pressButton } from '../../support/userActions';
+
+jest.useFakeTimers();
+
+const getField = (kind) => screen.getByTestId(`${kind}-field`);
+
+async function renderPicker(kind, overrides) {
+  const { services } = await renderApp(overrides);
+  await openTab('Route');
+  await fireEventAsync.press(getField(kind));
+  return services;
+}
+
+test('a landmark row names its station and distance, and selects that station', async () => {
+  await renderPicker('destination');
+  await typeQuery('reina sofia');
+
+  await pressButton(/Reina Sofía, \d+\sm from Estación del Arte/);
+
+  expect(getField('destination')).toHaveAccessibleName(/Estación del Arte/);
+});
+
+test('a match on a former name shows that name', async () => {
+  await renderPicker('destination');
+
+  await typeQuery('campo de las naciones');
+
+  expect(getRowNames()).toEqual(['Feria de Madrid']);
+  expect(screen.getByText('Formerly Campo de las Naciones')).toBeOnTheScreen();
+});
+
+test('submitting a query without results keeps the picker open', async () => {
+  await renderPicker('destination');
+  await typeQuery('zzzz');
+
+  await fireEventAsync(screen.getByRole('searchbox'), 'submitEditing');
+
+  expect(screen.getByText('No stations or places found')).toBeOnTheScreen();
+});
+
+test('the shortlist has the available favourites, then other recent stations', async () => {
+  await renderApp({ storage: createStorageWithFavourites(['lago', 'demolished', 'sol']) });
+  await planRoute('Sol', 'Goya');
+
+  await fireEventAsync.press(getField('destination'));
+
+  expect(getRowNames()).toEqual(['Lago', 'Sol', 'Goya']);
+});
+
+test('clearing the query returns to the shortlist, where a favourite can be chosen', async () => {
+  await renderPicker('origin', { storage: createStorageWithFavourites(['lago']) });
+  await typeQuery('goya');
+
+  await pressButton('Clear search');
+  await pressButton(/^Lago,/);
+
+  expect(getField('origin')).toHaveAccessibleName(/Lago/);
+});
+
+describe('"Nearest station"', () => {
+  test('is not offered for the destination', async () => {
+    await renderPicker('destination');
+
+    expect(screen.queryByText('Nearest station')).toBeNull();
+  });
+
+  test('uses the location only when pressed, and sets the origin', async () => {
+    const { location } = await renderPicker('origin');
+    expect(location.requestPermission).not.toHaveBeenCalled();
+    expect(location.getPosition).not.toHaveBeenCalled();
+
+    await pressButton(/^Nearest station/);
+
+    expect(getField('origin')).toHaveAccessibleName(/Sol/);
+  });
+
+  test.each([
+    [{ permission: 'denied' }, /^Allow location access/],
+    [{ servicesEnabled: false }, /^Location is turned off/],
+  ])('explains the failure %j', async (locationOptions, expectedMessage) => {
+    await renderPicker('origin', { location: createFakeLocationProvider(locationOptions) });
+
+    await pressButton(/^Nearest station/);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('can be retried after a failed fix', async () => {
+    const { location } = await renderPicker('origin');
+    location.getPosition.mockRejectedValueOnce(new Error('No fix'));
+    await pressButton(/^Nearest station/);
+
+    await pressButton(/^Nearest station, Could not find your location/);
+
+    expect(getField('origin')).toHaveAccessibleName(/Sol/);
+  });
+
+  test('ignores a fix that arrives after the rider chose another station', async () => {
+    const { location } = await renderPicker('origin', {
+      storage: createStorageWithFavourites(['lago']),
+    });
+    const position = await location.getPosition();
+    let resolvePosition;
+    location.getPosition.mockReturnValue(new Promise((resolve) => (resolvePosition = resolve)));
+    await pressButton(/^Nearest station/);
+    expect(screen.getByRole('button', { name: /^Nearest station/ })).toBeBusy();
+    await pressButton(/^Lago,/);
+
+    await act(async () => resolvePosition(position));
+
+    expect(getField('origin')).toHaveAccessibleName(/Lago/);
+  });
+});
