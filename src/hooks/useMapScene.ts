@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
+  MAP_ATTRIBUTION_HEIGHT,
   MAP_CONTROL_MARGIN,
   MAP_CONTROL_SIZE,
   MAP_PANEL_HEIGHT,
@@ -24,14 +25,16 @@ export function useMapScene(styleId: MapStyleId, { width, height }: Viewport): M
 
   return useMemo(() => {
     const viewport = { width, height };
+    const imageSet = MAP_IMAGE_SETS[styleId];
+    const footerHeight = MAP_PANEL_HEIGHT + (imageSet.attribution ? MAP_ATTRIBUTION_HEIGHT : 0);
     const cardInsets = hasSideLayout(viewport)
       ? { top, bottom: 0, left: left + MAP_CONTROL_MARGIN + SIDE_CARD_WIDTH }
       : {
           top: top + MAP_CONTROL_MARGIN + MAP_CONTROL_SIZE,
-          bottom: MAP_CONTROL_MARGIN + MAP_PANEL_HEIGHT * fontScale,
+          bottom: MAP_CONTROL_MARGIN + footerHeight * fontScale,
           left: 0,
         };
     const controlInsets = { ...cardInsets, right: right + MAP_CONTROL_MARGIN + MAP_CONTROL_SIZE };
-    return { styleId, imageSet: MAP_IMAGE_SETS[styleId], geometry, viewport, controlInsets };
+    return { styleId, imageSet, geometry, viewport, controlInsets };
   }, [fontScale, geometry, height, left, right, styleId, top, width]);
 }

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADII, SHADOWS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useNetwork } from '@/contexts/networkContext';
 import { useMapFontScale } from '@/hooks/useMapFontScale';
-import { createStylesHook } from '@/hooks/useTheme';
 import type { Camera } from '@/services/map/camera';
 import { isLabelReadable, type MapMarker, MARKER_BOXES } from '@/services/map/mapMarkers';
 import { getUncoveredBox } from '@/services/map/mapScene';
@@ -13,11 +11,8 @@ import { getStation } from '@/services/network/networkQueries';
 
 import { MapAnchor } from './MapAnchor';
 import type { MapLayerProps } from './mapLayerProps';
-import { MapText } from './MapText';
 import { MarkerSymbol } from './MarkerSymbol';
-
-/** Upper estimate of a name's mean character width, in ems. */
-const CHARACTER_WIDTH = 0.65;
+import { estimateTagSize, StationNameTag } from './StationNameTag';
 
 /** By horizontal side. A tag that is narrower than its estimate stays next to its marker. */
 const TAG_ALIGNMENTS = { '-1': 'flex-end', 0: 'center', 1: 'flex-start' } as const;
@@ -36,20 +31,14 @@ export function MapMarkers({
   markers,
   ...obstacles
 }: MapMarkersProps): ReactNode {
-  const styles = useStyles();
   const network = useNetwork();
   const fontScale = useMapFontScale();
-  const { fontSize, lineHeight } = TYPOGRAPHY.caption;
   const getName = (marker: MapMarker): string => getStation(network, marker.stationId).name;
 
   const tags = positionNameTags(
     markers
       .filter((marker) => !isLabelReadable(scene, marker, snapshot.scale))
-      .map((marker) => ({
-        marker,
-        width: getName(marker).length * CHARACTER_WIDTH * fontSize * fontScale + 2 * SPACING.sm,
-        height: lineHeight * fontScale + 2 * SPACING.xxs,
-      })),
+      .map((marker) => ({ marker, ...estimateTagSize(getName(marker), fontScale) })),
     {
       camera: snapshot,
       screenBox: getUncoveredBox(scene.viewport, scene.controlInsets),
@@ -62,7 +51,8 @@ export function MapMarkers({
     <>
       {markers.map(
         ({ kind, point }) =>
-          kind !== 'transfer' && (
+          kind !== 'transfer' &&
+          kind !== 'stop' && (
             <MapAnchor
               key={kind}
               testID={`map-marker-${kind}`}
@@ -82,24 +72,13 @@ export function MapMarkers({
           box={box}
           style={[styles.tagSlot, { justifyContent: TAG_ALIGNMENTS[horizontalSide] }]}
         >
-          <View testID="map-name-tag" style={styles.tag}>
-            <MapText variant="caption" colour="surface">
-              {getName(marker)}
-            </MapText>
-          </View>
+          <StationNameTag name={getName(marker)} isProminent={marker.kind !== 'stop'} />
         </MapAnchor>
       ))}
     </>
   );
 }
 
-const useStyles = createStylesHook(({ colours }) => ({
+const styles = StyleSheet.create({
   tagSlot: { flexDirection: 'row', alignItems: 'center' },
-  tag: {
-    paddingHorizontal: SPACING.xs + SPACING.xxs,
-    paddingVertical: SPACING.xxs,
-    borderRadius: RADII.badge,
-    backgroundColor: colours.text,
-    boxShadow: SHADOWS.low,
-  },
-}));
+});

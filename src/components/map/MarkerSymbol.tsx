@@ -9,8 +9,12 @@ import { formatViewBox } from '@/services/map/svgPaths';
 const PIN_PATH = 'M0-1C-3-11-13.5-16-13.5-26.5a13.5 13.5 0 0 1 27 0C13.5-16 3-11 0-1Z';
 const PIN_HEAD_Y = -26.5;
 
-/** A transfer has no symbol here: its marker is part of the route's drawing. */
-export function MarkerSymbol({ kind }: { kind: Exclude<MarkerKind, 'transfer'> }): ReactNode {
+/** Transfers and stops have no symbol here: their markers are part of the route's drawing. */
+export function MarkerSymbol({
+  kind,
+}: {
+  kind: Exclude<MarkerKind, 'transfer' | 'stop'>;
+}): ReactNode {
   const { colours } = useTheme();
   const box = MARKER_BOXES[kind];
   const fill = kind === 'destination' ? colours.errorFill : colours.accentFill;

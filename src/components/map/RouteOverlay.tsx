@@ -5,7 +5,7 @@ import { useCameraSnapshot } from '@/hooks/useCameraSnapshot';
 import { useTheme } from '@/hooks/useTheme';
 import { expandBox } from '@/services/map/boxGeometry';
 import type { Camera } from '@/services/map/camera';
-import { getRouteMarkers, getUndimmedLabelBoxes } from '@/services/map/mapMarkers';
+import { getRouteMarkers, getStopMarkers, getUndimmedLabelBoxes } from '@/services/map/mapMarkers';
 import { getOverlayFrame, isOverlayStale, subtractBox } from '@/services/map/overlayFrame';
 import type { RouteDrawing } from '@/services/map/routeDrawing';
 import { formatRoundedBox, formatViewBox } from '@/services/map/svgPaths';
@@ -85,9 +85,9 @@ export function RouteOverlay({ scene, camera, drawing }: RouteOverlayProps): Rea
         scene={scene}
         camera={camera}
         snapshot={snapshot}
-        markers={getRouteMarkers(drawing)}
+        markers={[...getRouteMarkers(drawing), ...getStopMarkers(scene, drawing, scale)]}
         labelBoxes={labelBoxes}
-        paths={drawing.paths.map((path) => path.stops)}
+        paths={drawing.paths.map((path) => path.points)}
       />
     </>
   );

@@ -5,9 +5,9 @@ import type { EndpointKind } from '@/models/trip';
 import { intersectBoxes } from './boxGeometry';
 import { getMapStation } from './mapGeometry';
 import type { MapScene } from './mapScene';
-import type { RouteDrawing } from './routeDrawing';
+import { getSeparatedStops, type RouteDrawing } from './routeDrawing';
 
-export type MarkerKind = EndpointKind | 'transfer' | 'pin';
+export type MarkerKind = EndpointKind | 'transfer' | 'stop' | 'pin';
 
 /** Symbol that keeps its screen size at every scale. `point` is in map units. */
 export interface MapMarker {
@@ -22,12 +22,16 @@ const PIN_BOX: Box = { x: -16, y: -42, w: 32, h: 50 };
 export const MARKER_BOXES: Record<MarkerKind, Box> = {
   origin: { x: -12, y: -12, w: 24, h: 24 },
   transfer: { x: -9, y: -9, w: 18, h: 18 },
+  stop: { x: -4, y: -4, w: 8, h: 8 },
   destination: PIN_BOX,
   pin: PIN_BOX,
 };
 
 /** The image's labels are too small to read below this multiple of the default scale. */
 const MIN_READABLE_ZOOM = 0.72;
+
+/** In screen points. A name tag between closer stops could belong to either. */
+const MIN_TAGGED_STOP_SPACING = 18;
 
 /** Returns the origin, the destination and then the transfers. */
 export function getRouteMarkers({ waypoints }: RouteDrawing): MapMarker[] {
@@ -40,6 +44,20 @@ export function getRouteMarkers({ waypoints }: RouteDrawing): MapMarker[] {
     { kind: 'destination', ...laterStops[laterStops.length - 1] },
     ...laterStops.slice(0, -1).map((stop): MapMarker => ({ kind: 'transfer', ...stop })),
   ];
+}
+
+/** Returns the intermediate stops to name at a `scale` whose image labels cannot be undimmed. */
+export function getStopMarkers(
+  { imageSet }: Pick<MapScene, 'imageSet'>,
+  { paths }: RouteDrawing,
+  scale: number,
+): MapMarker[] {
+  if (scale >= imageSet.minLabelScale) {
+    return [];
+  }
+  return paths
+    .flatMap((path) => getSeparatedStops(path, MIN_TAGGED_STOP_SPACING / scale).slice(1, -1))
+    .map((stop) => ({ kind: 'stop', stationId: stop.stationId, point: stop }));
 }
 
 /** Returns false when the image's label is absent, too small or under the marker's pin. */

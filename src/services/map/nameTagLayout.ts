@@ -1,6 +1,6 @@
 import type { Box, Point } from '@/models/map';
 
-import { containsPoint, expandBox, getDistance, intersectBoxes } from './boxGeometry';
+import { containsPoint, expandBox, intersectBoxes } from './boxGeometry';
 import { type Camera, toScreenPoint } from './camera';
 import { type MapMarker, MARKER_BOXES } from './mapMarkers';
 import { resamplePolyline } from './resamplePolyline';
@@ -10,6 +10,8 @@ const TAG_GAP = 3;
 /** A path is sampled at this interval in screen points, and each hidden sample has this cost. */
 const PATH_SAMPLE_SPACING = 10;
 const PATH_SAMPLE_COST = 40;
+
+const MAX_STOP_TAG_COST = 60;
 
 /** Side of a marker along one axis: before it, centred on it or after it. */
 type Alignment = -1 | 0 | 1;
@@ -69,7 +71,10 @@ function getCandidates({ marker, width, height }: NameTag): PositionedNameTag[] 
   });
 }
 
-/** Gives each tag, in order, the side of its marker where it hides least and stays on screen. */
+/**
+ * Gives each tag, in order, the side of its marker where it hides least and stays on screen. The
+ * tag of an intermediate stop is omitted when that side costs more than `MAX_STOP_TAG_COST`.
+ */
 export function positionNameTags(
   tags: readonly NameTag[],
   { camera, screenBox, markers, paths = [], labelBoxes = [] }: TagSurroundings,
@@ -93,19 +98,27 @@ export function positionNameTags(
     ),
   );
 
-  function getCost(candidate: PositionedNameTag): number {
-    const box = toScreenBox(candidate.marker, candidate.box);
+  function getHidingCost(box: Box): number {
     const hiddenArea = obstacles.reduce((sum, obstacle) => sum + getOverlapArea(box, obstacle), 0);
-    const offScreenArea = box.w * box.h - getOverlapArea(box, screenBox);
     const hiddenSampleCount = pathSamples.filter((point) => containsPoint(box, point)).length;
-    return Math.round(hiddenArea + offScreenArea) + hiddenSampleCount * PATH_SAMPLE_COST;
+    return hiddenArea + hiddenSampleCount * PATH_SAMPLE_COST;
   }
 
-  return tags.map((tag) => {
+  function getCost(candidate: PositionedNameTag): number {
+    const box = toScreenBox(candidate.marker, candidate.box);
+    const offScreenArea = box.w * box.h - getOverlapArea(box, screenBox);
+    return Math.round(getHidingCost(box) + offScreenArea);
+  }
+
+  return tags.flatMap((tag) => {
     const candidates = getCandidates(tag);
     const costs = candidates.map(getCost);
     const bestCandidate = candidates[costs.indexOf(Math.min(...costs))];
-    obstacles.push(toScreenBox(tag.marker, bestCandidate.box));
-    return bestCandidate;
+    const box = toScreenBox(tag.marker, bestCandidate.box);
+    if (tag.marker.kind === 'stop' && getHidingCost(box) > MAX_STOP_TAG_COST) {
+      return [];
+    }
+    obstacles.push(box);
+    return [bestCandidate];
   });
 }
