@@ -40,7 +40,11 @@ export function RouteScreen(): ReactNode {
           />
         )}
       </TabHeader>
-      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <ScreenScrollView
+        testID="route-content"
+        ref={scrollViewRef}
+        contentContainerStyle={styles.content}
+      >
         <EndpointFields />
         <TripConstraintChips />
         {plan ? <TripPlanView plan={plan} selectedOption={selectedOption} /> : <RecentTrips />}

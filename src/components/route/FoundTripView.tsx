@@ -27,6 +27,7 @@ export function FoundTripView({ trip, selectedOption }: FoundTripViewProps): Rea
   const network = useNetwork();
   const stepFree = useSettingsStore((state) => state.stepFree);
   const { route, fare, unconfirmedClosures } = selectedOption;
+  const startAt = trip.nextOpeningAt ?? route.departAt;
   const origin = getStation(network, route.originId);
   const destination = getStation(network, route.destinationId);
   const unconfirmedLiftStations = [origin, destination].filter(
@@ -44,7 +45,11 @@ export function FoundTripView({ trip, selectedOption }: FoundTripViewProps): Rea
       )}
       <RouteSummary option={selectedOption} />
       <LastTrainNotice trip={trip} option={selectedOption} />
-      <ClosureNotices closures={unconfirmedClosures} title={t('route.closures.unconfirmed')} />
+      <ClosureNotices
+        startAt={startAt}
+        closures={unconfirmedClosures}
+        title={t('route.closures.unconfirmed')}
+      />
       {unconfirmedLiftStations.map((station) => (
         <Banner
           key={station.id}
@@ -54,7 +59,11 @@ export function FoundTripView({ trip, selectedOption }: FoundTripViewProps): Rea
         />
       ))}
       <RouteTimeline option={selectedOption} />
-      <ClosureNotices closures={avoidedClosures} title={t('route.closures.avoided')} />
+      <ClosureNotices
+        startAt={startAt}
+        closures={avoidedClosures}
+        title={t('route.closures.avoided')}
+      />
       {stepFree && <StepFreeEntrances endpoint="origin" station={origin} />}
       {stepFree && <StepFreeEntrances endpoint="destination" station={destination} />}
       {fare && <TripFareSection fare={fare} />}

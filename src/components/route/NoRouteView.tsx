@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useSettingsStore, useTripStore } from '@/contexts/storesContext';
+import { useDepartAt } from '@/hooks/useDepartAt';
 import type { Closure } from '@/models/schedule';
 
 import { ClosureNotices } from './ClosureNotices';
 
 export function NoRouteView({ blockingClosures }: { blockingClosures: Closure[] }): ReactNode {
   const { t } = useTranslation();
+  const departAt = useDepartAt();
   const stepFree = useSettingsStore((state) => state.stepFree);
   const hasExcludedLines = useTripStore((state) => state.excludedLineIds.length > 0);
   const setExcludedLineIds = useTripStore((state) => state.setExcludedLineIds);
@@ -23,7 +25,7 @@ export function NoRouteView({ blockingClosures }: { blockingClosures: Closure[] 
 
   return (
     <>
-      <ClosureNotices closures={blockingClosures} />
+      <ClosureNotices startAt={departAt} closures={blockingClosures} />
       <EmptyState
         icon="remove-circle"
         tone="warning"

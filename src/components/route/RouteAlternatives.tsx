@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
@@ -25,14 +25,7 @@ export function RouteAlternatives({ options, selectedOption }: RouteAlternatives
   const network = useNetwork();
   const selectOption = useTripStore((state) => state.selectOption);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      role="radiogroup"
-      aria-label={t('route.options.label')}
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
+    <View role="radiogroup" aria-label={t('route.options.label')} style={styles.row}>
       {options.map((option) => {
         const isSelected = option === selectedOption;
         const title = t(`route.options.${option.kind}`);
@@ -56,15 +49,15 @@ export function RouteAlternatives({ options, selectedOption }: RouteAlternatives
           </AppPressable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colours }) => ({
-  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  row: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   card: {
     flexGrow: 1,
+    maxWidth: '100%',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -8,10 +8,8 @@ import { LineBadge } from '@/components/common/LineBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { useNetwork } from '@/contexts/networkContext';
 import { useLanguage } from '@/hooks/useLanguage';
-import type { RouteLeg } from '@/models/route';
 import { formatHeadway } from '@/services/info/headwayBands';
-import { getStation } from '@/services/network/networkQueries';
-import { getLegDirection } from '@/services/routing/legDirection';
+import { describeDirection } from '@/services/itinerary/describeSteps';
 import type { LineService } from '@/services/station/lineServices';
 
 export function LineServiceRow({ line, departures, headwayMinutes }: LineService): ReactNode {
@@ -19,16 +17,6 @@ export function LineServiceRow({ line, departures, headwayMinutes }: LineService
   const language = useLanguage();
   const navigation = useNavigation();
   const network = useNetwork();
-
-  function describeDeparture(departure: RouteLeg): string {
-    const direction = getLegDirection(network, departure);
-    return direction.kind === 'terminus'
-      ? t('route.leg.towards', { station: getStation(network, direction.stationId).name })
-      : t('route.leg.platform', {
-          number: direction.platformNumber,
-          station: getStation(network, direction.nextStationId).name,
-        });
-  }
 
   const lineName = t('common.line', { name: line.shortName });
   const title =
@@ -47,7 +35,7 @@ export function LineServiceRow({ line, departures, headwayMinutes }: LineService
     >
       {departures.map((departure) => (
         <AppText key={departure.direction} variant="detail" colour="textSecondary">
-          {describeDeparture(departure)}
+          {describeDirection(network, departure, t)}
         </AppText>
       ))}
     </ListRow>

@@ -42,7 +42,7 @@ function formatInterval(startSeconds: number, endSeconds: number): string {
   return formatDuration(Math.max(1, roundUpToMinutes(endSeconds) - roundUpToMinutes(startSeconds)));
 }
 
-function describeDirection(network: MetroNetwork, leg: RouteLeg, t: TFunction): string {
+export function describeDirection(network: MetroNetwork, leg: RouteLeg, t: TFunction): string {
   const direction = getLegDirection(network, leg);
   return direction.kind === 'terminus'
     ? t('route.leg.towards', { station: getStation(network, direction.stationId).name })
