@@ -7,10 +7,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// Jest resolves this entry to the compiled build, a second copy of gesture-handler without mocks.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
+// Navigation and list libraries set state from timers, which must not fire outside `act`.
+jest.useFakeTimers();
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 2400 };

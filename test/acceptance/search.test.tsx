@@ -9,8 +9,6 @@ import {
 } from '../support/searchActions';
 import { openTab, pressButton } from '../support/userActions';
 
-jest.useFakeTimers();
-
 test('Favourites', async () => {
   const { services } = await renderApp();
   await openSearchMode('Favourites');

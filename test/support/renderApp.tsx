@@ -11,7 +11,6 @@ import { createFakeLocationProvider } from '../fakes/fakeLocationProvider';
 import { createFakeUrlOpener } from '../fakes/fakeUrlOpener';
 
 const TUESDAY_MORNING = '2027-01-12T08:00+01:00';
-const LAUNCH_TIMEOUT_MS = 50_000;
 
 /**
  * Renders the whole app on fakes and waits for its first screen. `serviceOverrides` replace
@@ -24,6 +23,8 @@ export async function renderApp({
   databaseBytes = readBundledDatabase(),
   ...serviceOverrides
 } = {}) {
+  // sql.js compiles its WebAssembly in real time, which `waitFor` on fake timers does not await.
+  const connection = await openSqlJsDatabase(databaseBytes);
   const resumeListeners = new Set();
   const services = {
     storage: createMemoryStorage(),
@@ -31,7 +32,7 @@ export async function renderApp({
     urlOpener: createFakeUrlOpener(),
     clock: createFakeClock(now, timeZone),
     DateTimePicker: FakeDateTimePicker,
-    openDatabase: () => openSqlJsDatabase(databaseBytes),
+    openDatabase: async () => connection,
     getLanguageTags: () => [languageTag],
     subscribeToResume: (listener) => {
       resumeListeners.add(listener);
@@ -43,7 +44,7 @@ export async function renderApp({
   };
 
   render(<App services={services} />);
-  await waitFor(() => expect(screen.toJSON()).not.toBeNull(), { timeout: LAUNCH_TIMEOUT_MS });
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull());
 
   return {
     services,

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { openTab, pressButton } from './userActions';
 
 /** Searches for `query` in the picker of the `origin` or `destination` field and takes the first match. */
-export async function pickEndpoint(kind, query) {
+async function pickEndpoint(kind, query) {
   await fireEventAsync.press(screen.getByTestId(`${kind}-field`));
   const searchField = await screen.findByRole('searchbox');
   await fireEventAsync.changeText(searchField, query);

@@ -7,8 +7,6 @@ import { renderApp } from '../../support/renderApp';
 import { getRowNames, openSearchMode, typeQuery } from '../../support/searchActions';
 import { pressButton } from '../../support/userActions';
 
-jest.useFakeTimers();
-
 const ORIGINAL_DATASET = createDataset({
   lineLayouts: [{ id: '1', stops: ['west', 'centre', 'east'] }],
 });

@@ -13,8 +13,6 @@ import {
 } from '../../support/searchActions';
 import { openTab, pressButton } from '../../support/userActions';
 
-jest.useFakeTimers();
-
 async function renderFavourites(overrides) {
   const storage = createStorageWithFavourites(['sol', 'goya', 'lago']);
   const { services } = await renderApp({ storage, ...overrides });

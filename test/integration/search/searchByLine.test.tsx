@@ -4,8 +4,6 @@ import { renderApp } from '../../support/renderApp';
 import { getRowNames, openSearchMode } from '../../support/searchActions';
 import { pressButton } from '../../support/userActions';
 
-jest.useFakeTimers();
-
 beforeEach(async () => {
   await renderApp();
   await openSearchMode('By line');

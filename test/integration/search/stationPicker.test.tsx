@@ -7,8 +7,6 @@ import { planRoute } from '../../support/routeActions';
 import { getRowNames, typeQuery } from '../../support/searchActions';
 import { openTab, pressButton } from '../../support/userActions';
 
-jest.useFakeTimers();
-
 const getField = (kind) => screen.getByTestId(`${kind}-field`);
 
 async function renderPicker(kind, overrides) {
