@@ -25,7 +25,7 @@ async function waitUntilListening(url: string, serverProcess: ChildProcess): Pro
   throw new Error(`Preview server did not start at ${url} (exit code ${serverProcess.exitCode})`);
 }
 
-/** Starts the browser preview with `expoArguments`, or reuses the one that `PREVIEW_URL` names. */
+/** Starts the browser preview, or reuses the one that `PREVIEW_URL` names. */
 export async function startPreviewServer(expoArguments: string[] = []): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) {
     return { url: process.env.PREVIEW_URL, stop: () => {} };
