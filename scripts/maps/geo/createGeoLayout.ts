@@ -5,10 +5,10 @@ import type { LineId, StationId } from '@/models/identifiers';
 import type { Point } from '@/models/map';
 import { groupBy } from '@/utils/collections';
 
-import { annotateNetwork } from './annotateNetwork';
 import { GEO_SETTINGS } from './geoSettings';
 import { separateLines } from './separateLines';
 import { snapStations } from './snapStations';
+import { annotateNetwork } from '../labelling/annotateNetwork';
 import { type LayoutNode, type MapLayout, splitAtStops } from '../layout/mapLayout';
 import { createNetworkGeometry } from '../layout/networkGeometry';
 import { getMeanPoint, toCoordinatePair, toPoint } from '../layout/polyline';

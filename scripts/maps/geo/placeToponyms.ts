@@ -2,20 +2,16 @@ import simplify from 'simplify-js';
 
 import type { Box, Point } from '@/models/map';
 import { expandBox, getBoundingBox, getBoxCorners, getDistance } from '@/services/map/boxGeometry';
+import { resamplePolyline } from '@/services/map/resamplePolyline';
 
-import { wrapName } from './labelCandidates';
 import type { MapFeature } from './readFeatures';
 import { type Geography, selectFeatures } from './readGeography';
 import { TOPONYM_STYLES, type ToponymStyle } from './toponymStyles';
+import { wrapName } from '../labelling/labelCandidates';
 import { getCanvasBox } from '../layout/mapLayout';
 import { LINE_HEIGHT_RATIO, type NetworkGeometry } from '../layout/networkGeometry';
 import { createObstacleIndex, getStrokeBoxes } from '../layout/obstacleIndex';
-import {
-  containsBox,
-  createCentredBox,
-  interpolatePoint,
-  resamplePolyline,
-} from '../layout/polyline';
+import { containsBox, createCentredBox, interpolatePoint } from '../layout/polyline';
 import { measureTextWidth } from '../render/fonts';
 
 /** Lengths as multiples of the toponym's font size. */
@@ -143,7 +139,11 @@ export function placeToponyms(
     }
   };
 
-  for (const style of TOPONYM_STYLES.filter(({ maxFontSize }) => layout.fontSize <= maxFontSize)) {
+  const styles = TOPONYM_STYLES.filter(
+    ({ minFontSize = 0, maxFontSize }) =>
+      layout.fontSize >= minFontSize && layout.fontSize <= maxFontSize,
+  );
+  for (const style of styles) {
     selectFeatures(geography[style.layer], style.classes)
       .filter(({ properties }) => properties[style.nameProperty])
       .forEach((feature) => placeFeature(feature, style));

@@ -3,11 +3,12 @@ import type { LineId, StationId } from '@/models/identifiers';
 import type { Line } from '@/models/line';
 import type { Point } from '@/models/map';
 import { getDistance } from '@/services/map/boxGeometry';
+import { resamplePolyline } from '@/services/map/resamplePolyline';
 import { getRequiredValue, indexById } from '@/utils/collections';
 
 import { projectCoordinates } from './geoSettings';
 import type { LayoutNode } from '../layout/mapLayout';
-import { findNearestIndex, getMeanPoint, resamplePolyline } from '../layout/polyline';
+import { findNearestIndex, getMeanPoint } from '../layout/polyline';
 
 const SAMPLE_SPACING = 3;
 

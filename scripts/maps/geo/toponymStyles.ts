@@ -14,7 +14,8 @@ export interface ToponymStyle {
   sizeRatio: number;
   /** Letter spacing as a fraction of the toponym's font size. */
   trackingRatio: number;
-  /** The names are hidden in overviews whose station label font size exceeds this value. */
+  /** The names appear at the levels whose station label font size lies in this range. */
+  minFontSize?: number;
   maxFontSize: number;
   light: string;
   dark: string;
@@ -52,7 +53,7 @@ const TOWN: ToponymStyle = {
 export const TOPONYM_STYLES: readonly ToponymStyle[] = [
   { ...TOWN, trackingRatio: 0.1, sizeRatio: 1.05, maxFontSize: 30 },
   TOWN,
-  { ...TOWN, classes: ['city'], canCoverLine: true },
+  { ...TOWN, classes: ['city'], canCoverLine: true, minFontSize: 100 },
   { ...AREA, ...NEUTRAL, layer: 'place_labels', classes: ['suburb', 'village'], sizeRatio: 0.8, maxFontSize: 50 },
   { ...PATH, layer: 'rivers', trackingRatio: 0.06, sizeRatio: 0.8, maxFontSize: 50, light: '#3F7AA3', dark: '#6FA3CF' },
   { ...PATH, layer: 'landmarks', classes: ['park'], isAlongPath: false, sizeRatio: 0.78, maxFontSize: 30, light: '#4F7A45', dark: '#6FA58C' },

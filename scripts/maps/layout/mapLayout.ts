@@ -40,6 +40,8 @@ export interface MapLayout extends LayoutMetrics {
   height: number;
   cornerRadius: number;
   defaultCentre: Point;
+  /** Stations that every overview labels. */
+  landmarkStationIds: StationId[];
   /** Top left corner of the legend. */
   legend: Point;
   /** Nodes in path order, by line short name. A loop repeats its first stop. */

@@ -1,9 +1,10 @@
 import RBush, { type BBox } from 'rbush';
 
 import type { Box, Point } from '@/models/map';
+import { resamplePolyline } from '@/services/map/resamplePolyline';
 
 import { getBadgeBox, type Marker, type NetworkGeometry } from './networkGeometry';
-import { createCentredBox, resamplePolyline, toPoint } from './polyline';
+import { createCentredBox, toPoint } from './polyline';
 
 /** `annotation` is a badge, a symbol, a toponym or the legend. */
 type ObstacleKind = 'line' | 'marker' | 'label' | 'annotation';

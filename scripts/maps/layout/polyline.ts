@@ -36,20 +36,6 @@ export function containsBox(outer: Box, inner: Box): boolean {
   return getBoxCorners(inner).every((corner) => containsPoint(outer, corner));
 }
 
-/** Returns points at intervals of `spacing` along the polyline, including both of its ends. */
-export function resamplePolyline(points: readonly Point[], spacing: number): Point[] {
-  const samples: Point[] = [];
-  let offset = 0;
-  for (let index = 1; index < points.length; index++) {
-    const length = getDistance(points[index - 1], points[index]);
-    for (; offset < length; offset += spacing) {
-      samples.push(interpolatePoint(points[index - 1], points[index], offset / length));
-    }
-    offset -= length;
-  }
-  return [...samples, points[points.length - 1]];
-}
-
 export function findNearestIndex(points: readonly Point[], target: Point): number {
   const distances = points.map((point) => getDistance(point, target));
   return distances.indexOf(Math.min(...distances));

@@ -3,12 +3,12 @@ import type { TransitTables } from '@/models/dataset';
 import { createLegendLayer, getLegendBox } from './legendLayer';
 import { createNetworkLayer } from './networkLayer';
 import type { Palette } from './palette';
-import { createElement, drawStroke, type SceneLayer } from './svg';
+import { createFadeGradient, drawStroke, type SceneLayer } from './svg';
 import { createBaseMapLayers } from '../geo/baseMapLayers';
-import { createOverviewGeometry, type Overview } from '../geo/overviews';
 import { placeToponyms } from '../geo/placeToponyms';
 import type { Geography } from '../geo/readGeography';
 import { createToponymLayer } from '../geo/toponymLayer';
+import { createOverviewGeometry, type Overview, SCHEMATIC_OVERVIEW } from '../labelling/overviews';
 import type { MapLayout } from '../layout/mapLayout';
 import type { NetworkGeometry } from '../layout/networkGeometry';
 import { toPoint } from '../layout/polyline';
@@ -21,24 +21,20 @@ const RIVER_FADE_LENGTH = 200;
 /** Returns the layers of one drawing of a map, from bottom to top. */
 export type Scene = (palette: Palette) => SceneLayer[];
 
-/** Draws the river, which fades out towards the bottom edge of the map. */
+/** Draws the river, which flows south to the edge of the map and fades out at both ends. */
 function createRiverLayer(
-  { river = [], cornerRadius, height }: MapLayout,
+  { river, cornerRadius, height }: MapLayout,
   palette: Palette,
 ): SceneLayer {
-  const stops = [palette.river, palette.background].map((colour, offset) =>
-    createElement('stop', { offset, 'stop-color': colour }),
-  );
-  const gradient = createElement(
-    'linearGradient',
-    {
-      id: 'river',
-      gradientUnits: 'userSpaceOnUse',
-      x2: 0,
-      y1: height - RIVER_FADE_LENGTH,
-      y2: height,
-    },
-    stops.join(''),
+  if (!river) {
+    return () => '';
+  }
+  const [[, sourceY]] = river;
+  const fadeFraction = RIVER_FADE_LENGTH / (height - sourceY);
+  const gradient = createFadeGradient(
+    { id: 'river', gradientUnits: 'userSpaceOnUse', x2: 0, y1: sourceY, y2: height },
+    fadeFraction,
+    { ends: { 'stop-color': palette.background }, middle: { 'stop-color': palette.river } },
   );
   return () =>
     gradient +
@@ -55,6 +51,17 @@ export function createSchematicScene(geometry: NetworkGeometry, transit: Transit
     createRiverLayer(geometry.layout, palette),
     createNetworkLayer(drawing, transit.lines, palette),
     createLegendLayer(geometry, transit, palette),
+  ];
+}
+
+export function createSchematicOverviewScene(
+  detailGeometry: NetworkGeometry,
+  transit: TransitTables,
+): Scene {
+  const geometry = createOverviewGeometry(detailGeometry, transit, SCHEMATIC_OVERVIEW);
+  return (palette) => [
+    createRiverLayer(geometry.layout, palette),
+    createNetworkLayer({ geometry, symbolRows: [], hasSharedCasing: true }, transit.lines, palette),
   ];
 }
 

@@ -1,6 +1,5 @@
 import type { MapStyleId } from '@/models/map';
-import { getContrastRatio, parseHexColour } from '@/utils/contrast';
-import { getLineColours } from '@/utils/lineColours';
+import { getMapStrokeColour } from '@/services/map/strokeColour';
 
 export const COLOUR_SCHEMES = ['light', 'dark'] as const;
 export type ColourScheme = (typeof COLOUR_SCHEMES)[number];
@@ -56,9 +55,6 @@ const PALETTES: Record<ColourScheme, Palette> = {
 };
 
 const LIGHT_LAND_COLOUR = '#F2EFE9';
-const MIN_DARK_STROKE_CONTRAST = 3.2;
-const BRIGHTNESS_FACTOR = 1.06;
-const BRIGHTNESS_OFFSET = 5;
 
 export function getPalette(styleId: MapStyleId, colourScheme: ColourScheme): Palette {
   const isLightLand = styleId === 'geo' && colourScheme === 'light';
@@ -67,21 +63,6 @@ export function getPalette(styleId: MapStyleId, colourScheme: ColourScheme): Pal
     : PALETTES[colourScheme];
 }
 
-function brightenColour(colour: string): string {
-  const channels = parseHexColour(colour).map(
-    (value) => value * BRIGHTNESS_FACTOR + BRIGHTNESS_OFFSET,
-  );
-  return `#${Buffer.from(Uint8ClampedArray.from(channels)).toString('hex')}`;
-}
-
-/** Returns a line's stroke colour, brightened where it would not stand out on the dark background. */
 export function getStrokeColour(lineColour: string, { colourScheme, background }: Palette): string {
-  let { stroke } = getLineColours(lineColour);
-  while (
-    colourScheme === 'dark' &&
-    getContrastRatio(stroke, background) < MIN_DARK_STROKE_CONTRAST
-  ) {
-    stroke = brightenColour(stroke);
-  }
-  return stroke;
+  return getMapStrokeColour(lineColour, colourScheme, background);
 }

@@ -41,6 +41,25 @@ export function drawStroke(points: readonly Point[], colour: string, width: numb
   });
 }
 
+/** Returns a linear gradient that blends from `middle` to `ends` over `fadeFraction` at each end. */
+export function createFadeGradient(
+  attributes: SvgAttributes,
+  fadeFraction: number,
+  { ends, middle }: Record<'ends' | 'middle', SvgAttributes>,
+): string {
+  const stops = [
+    { offset: 0, ...ends },
+    { offset: fadeFraction, ...middle },
+    { offset: 1 - fadeFraction, ...middle },
+    { offset: 1, ...ends },
+  ];
+  return createElement(
+    'linearGradient',
+    attributes,
+    stops.map((stop) => createElement('stop', stop)).join(''),
+  );
+}
+
 export function createPathFragment(points: readonly Point[]): SvgFragment {
   return { box: getBoundingBox(points), content: formatPathData(points) };
 }

@@ -7,8 +7,8 @@ import { getBaseImage, getLevelTiles } from '@/services/map/visibleTiles';
 
 import { createTileLevels, getPixelsPerUnit } from './tileLevels';
 import { GEO_SETTINGS } from '../geo/geoSettings';
-import { OVERVIEWS } from '../geo/overviews';
 import type { Geography } from '../geo/readGeography';
+import { GEO_OVERVIEWS } from '../labelling/overviews';
 import { getCanvasBox, type MapLayout } from '../layout/mapLayout';
 import { createNetworkGeometry } from '../layout/networkGeometry';
 import { createObstacleIndex } from '../layout/obstacleIndex';
@@ -16,15 +16,21 @@ import { getLegendBox } from '../render/legendLayer';
 import {
   createGeoDetailScene,
   createGeoOverviewScene,
+  createSchematicOverviewScene,
   createSchematicScene,
   type Scene,
 } from '../render/mapScenes';
 
-const SCHEMATIC = { finestTileSize: 255, levelCount: 3, defaultScale: 0.8 };
+const SCHEMATIC = {
+  finestTileSize: 255,
+  detailLevelCount: 3,
+  basePixelsPerUnit: 0.4,
+  defaultScale: 0.8,
+};
 const GEO = { finestTileSize: 320, basePixelsPerUnit: 0.16, defaultScale: 0.8 };
 
 const SCHEMATIC_ENCODING: WebpOptions = { lossless: true, quality: 85, effort: 5 };
-const GEO_ENCODING: WebpOptions = { quality: 42, effort: 6, smartSubsample: true };
+const GEO_ENCODING: WebpOptions = { quality: 40, effort: 6, smartSubsample: true };
 
 /** A geographic tile farther than this from the network, in map units, has half the resolution. */
 const REMOTE_DISTANCE = 60;
@@ -38,6 +44,7 @@ export interface ImageJob extends MapImage {
 export interface StylePlan {
   layout: MapLayout;
   levels: MapTileLevel[];
+  /** The base image is visible while tiles load, and in place of blank tiles. */
   baseJob: ImageJob;
   /** One array per entry of `levels`. */
   tileJobs: ImageJob[][];
@@ -61,27 +68,32 @@ function createTileJobs(
   );
 }
 
-/** Every level of a schematic shows the same drawing. */
+/** The first level of a schematic is an overview. The other levels show the full drawing. */
 export function createSchematicPlan(layout: MapLayout, transit: TransitTables): StylePlan {
-  const scene = createSchematicScene(createNetworkGeometry(layout, transit), transit);
-  const levels = createTileLevels(SCHEMATIC.finestTileSize, SCHEMATIC.levelCount);
+  const geometry = createNetworkGeometry(layout, transit);
+  const scene = createSchematicScene(geometry, transit);
+  const scenes = [
+    createSchematicOverviewScene(geometry, transit),
+    ...Array<Scene>(SCHEMATIC.detailLevelCount).fill(scene),
+  ];
+  const levels = createTileLevels(SCHEMATIC.finestTileSize, scenes.length);
   return {
     layout,
     levels,
     baseJob: {
       ...getBaseImage({ ...layout, levels }),
       scene,
-      pixelsPerUnit: getPixelsPerUnit(2 * levels[0].tileSize),
+      pixelsPerUnit: SCHEMATIC.basePixelsPerUnit,
     },
-    tileJobs: createTileJobs(layout, levels, Array(levels.length).fill(scene)),
+    tileJobs: createTileJobs(layout, levels, scenes),
     encoding: SCHEMATIC_ENCODING,
     defaultScale: SCHEMATIC.defaultScale,
-    minLabelScale: 0,
+    minLabelScale: levels[1].minScale,
     attribution: null,
   };
 }
 
-/** Each geographic level has its own drawing. The base image is visible only while tiles load. */
+/** Each geographic level has its own drawing. */
 export function createGeoPlan(
   layout: MapLayout,
   transit: TransitTables,
@@ -90,11 +102,12 @@ export function createGeoPlan(
   const geometry = createNetworkGeometry(layout, transit);
   const detailScene = createGeoDetailScene(geometry, transit, geography);
   const scenes = [
-    ...OVERVIEWS.map((overview) => createGeoOverviewScene(geometry, transit, geography, overview)),
+    ...GEO_OVERVIEWS.map((overview) =>
+      createGeoOverviewScene(geometry, transit, geography, overview),
+    ),
     detailScene,
   ];
-  const [firstLevel, ...otherLevels] = createTileLevels(GEO.finestTileSize, scenes.length);
-  const levels = [{ ...firstLevel, minScale: 0 }, ...otherLevels];
+  const levels = createTileLevels(GEO.finestTileSize, scenes.length);
   const obstacles = createObstacleIndex(geometry);
   obstacles.addObstacle(getLegendBox(layout), 'annotation');
   const reduceIfRemote = (job: ImageJob): ImageJob =>

@@ -26,7 +26,8 @@ export function createTileLevels(finestTileSize: number, levelCount: number): Ma
   return Array.from({ length: levelCount }, (_, levelIndex) => {
     const tileSize = finestTileSize * 2 ** (levelCount - 1 - levelIndex);
     return {
-      minScale: roundScale(getNativeScale(2 * tileSize) / MIN_SAMPLING_RATIO),
+      minScale:
+        levelIndex === 0 ? 0 : roundScale(getNativeScale(2 * tileSize) / MIN_SAMPLING_RATIO),
       tileSize,
       tileOverlap: roundScale(TILE_OVERLAP_PIXELS / getPixelsPerUnit(tileSize)),
       blankTileKeys: [],

@@ -1,9 +1,9 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getImagePath, MAP_ASSET_DIRECTORY } from './imagePaths';
 import type { RenderedStyle } from './renderStyle';
-import { COLOUR_SCHEMES } from '../render/palette';
+import { COLOUR_SCHEMES, type ColourScheme } from '../render/palette';
 
 function formatSources({ styleId, files }: RenderedStyle): string {
   const schemeBlocks = COLOUR_SCHEMES.map((colourScheme) => {
@@ -35,15 +35,23 @@ ${styles.map(formatSources).join('')}};
 `;
 }
 
+/** Keeps the directory itself, because Metro's file watcher loses a directory that is recreated. */
+function writeImages({ styleId, files }: RenderedStyle, colourScheme: ColourScheme): void {
+  const directory = path.join(MAP_ASSET_DIRECTORY, styleId, colourScheme);
+  mkdirSync(directory, { recursive: true });
+  const stalePaths = new Set(readdirSync(directory).map((name) => path.join(directory, name)));
+  for (const { key, bytes } of files.filter((file) => file.colourScheme === colourScheme)) {
+    const filePath = path.join(MAP_ASSET_DIRECTORY, getImagePath(styleId, colourScheme, key));
+    writeFileSync(filePath, bytes);
+    stalePaths.delete(filePath);
+  }
+  stalePaths.forEach((stalePath) => rmSync(stalePath));
+}
+
 /** Replaces the images of `styles` and the manifest in `assets/maps`. */
 export function writeMapAssets(styles: readonly RenderedStyle[]): void {
-  for (const { styleId, files } of styles) {
-    rmSync(path.join(MAP_ASSET_DIRECTORY, styleId), { recursive: true, force: true });
-    for (const { colourScheme, key, bytes } of files) {
-      const filePath = path.join(MAP_ASSET_DIRECTORY, getImagePath(styleId, colourScheme, key));
-      mkdirSync(path.dirname(filePath), { recursive: true });
-      writeFileSync(filePath, bytes);
-    }
+  for (const style of styles) {
+    COLOUR_SCHEMES.forEach((colourScheme) => writeImages(style, colourScheme));
   }
   const imageSets = Object.fromEntries(styles.map(({ styleId, imageSet }) => [styleId, imageSet]));
   writeFileSync(

@@ -1,17 +1,13 @@
 import { MAP_STYLE_IDS } from '@/models/map';
 import { clampPoint, getDistance, intersectBoxes } from '@/services/map/boxGeometry';
+import { resamplePolyline } from '@/services/map/resamplePolyline';
 
 import { readTransitTables } from '../../../scripts/dataset/readTransitTables';
 import { GEO_SETTINGS, projectCoordinates } from '../../../scripts/maps/geo/geoSettings';
 import { getCanvasBox, readLayout } from '../../../scripts/maps/layout/mapLayout';
 import { createNetworkGeometry, getBadgeBox } from '../../../scripts/maps/layout/networkGeometry';
 import { createObstacleIndex } from '../../../scripts/maps/layout/obstacleIndex';
-import {
-  containsBox,
-  createCentredBox,
-  getMeanPoint,
-  resamplePolyline,
-} from '../../../scripts/maps/layout/polyline';
+import { containsBox, createCentredBox, getMeanPoint } from '../../../scripts/maps/layout/polyline';
 import { placeSymbolRows } from '../../../scripts/maps/layout/stationSymbols';
 import { getLegendBox } from '../../../scripts/maps/render/legendLayer';
 

@@ -1,7 +1,7 @@
 import { getDistance } from '@/services/map/boxGeometry';
+import { resamplePolyline } from '@/services/map/resamplePolyline';
 
 import { separateLines } from '../../../scripts/maps/geo/separateLines';
-import { resamplePolyline } from '../../../scripts/maps/layout/polyline';
 
 const SPACING = 10;
 
