@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { SPACING } from '@/constants/theme';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ClockTime } from '@/models/schedule';
 
 import { type TimelineMarker, TimelineRow } from './TimelineRow';
@@ -22,10 +21,9 @@ export function TimelineStation({
   name,
   time,
 }: TimelineStationProps): ReactNode {
-  const isLargeText = useIsLargeText();
   return (
     <TimelineRow railColour={railColour} marker={marker}>
-      <View aria-hidden style={!isLargeText && styles.row}>
+      <View aria-hidden style={styles.row}>
         <AppText testID="timeline-station" variant="bodyStrong" style={styles.name}>
           {name}
         </AppText>
@@ -40,9 +38,10 @@ export function TimelineStation({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
   name: { flexShrink: 1 },
   time: { fontVariant: ['tabular-nums'] },
