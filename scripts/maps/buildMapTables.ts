@@ -3,7 +3,7 @@ import { MAP_STYLE_IDS, type MapPoint, type MapSegment } from '@/models/map';
 
 import { readLayout, splitAtStops } from './layout/mapLayout';
 import { createNetworkGeometry, type NetworkGeometry } from './layout/networkGeometry';
-import { getMeanPoint, toCoordinatePair } from './layout/polyline';
+import { getMeanPoint, toCoordinatePair } from './layout/pointGeometry';
 
 function createMapPoints({ layout, markers }: NetworkGeometry): MapPoint[] {
   return markers.map(({ station, axis }) => {

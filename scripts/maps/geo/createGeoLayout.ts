@@ -11,7 +11,7 @@ import { snapStations } from './snapStations';
 import { annotateNetwork } from '../labelling/annotateNetwork';
 import { type LayoutNode, type MapLayout, splitAtStops } from '../layout/mapLayout';
 import { createNetworkGeometry } from '../layout/networkGeometry';
-import { getMeanPoint, toCoordinatePair, toPoint } from '../layout/polyline';
+import { getMeanPoint, toCoordinatePair, toPoint } from '../layout/pointGeometry';
 import { getSymbolKinds } from '../layout/stationSymbols';
 
 const SIMPLIFICATION_TOLERANCE = 0.35;

@@ -1,7 +1,7 @@
 import { expandBox } from '@/services/map/boxGeometry';
 
 import { getCanvasBox, type MapLayout } from '../layout/mapLayout';
-import { containsBox } from '../layout/polyline';
+import { containsBox } from '../layout/pointGeometry';
 import type { Palette } from '../render/palette';
 import { createFadeGradient, drawBox, type SceneLayer, type SvgAttributes } from '../render/svg';
 

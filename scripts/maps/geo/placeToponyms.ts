@@ -11,7 +11,7 @@ import { wrapName } from '../labelling/labelCandidates';
 import { getCanvasBox } from '../layout/mapLayout';
 import { LINE_HEIGHT_RATIO, type NetworkGeometry } from '../layout/networkGeometry';
 import { createObstacleIndex, getStrokeBoxes } from '../layout/obstacleIndex';
-import { containsBox, createCentredBox, interpolatePoint } from '../layout/polyline';
+import { containsBox, createCentredBox, interpolatePoint } from '../layout/pointGeometry';
 import { measureTextWidth } from '../render/fonts';
 
 /** Lengths as multiples of the toponym's font size. */

@@ -5,7 +5,7 @@ import { clampValue, getDistance } from '@/services/map/boxGeometry';
 
 import type { LayoutNode } from '../layout/mapLayout';
 import { toBounds } from '../layout/obstacleIndex';
-import { createCentredBox, findNearestIndex, getMeanPoint } from '../layout/polyline';
+import { createCentredBox, findNearestIndex, getMeanPoint } from '../layout/pointGeometry';
 
 const ITERATION_COUNT = 4;
 

@@ -8,7 +8,7 @@ import { getRequiredValue, indexById } from '@/utils/collections';
 
 import { projectCoordinates } from './geoSettings';
 import type { LayoutNode } from '../layout/mapLayout';
-import { findNearestIndex, getMeanPoint } from '../layout/polyline';
+import { findNearestIndex, getMeanPoint } from '../layout/pointGeometry';
 
 const SAMPLE_SPACING = 3;
 

@@ -3,7 +3,7 @@ import { clampValue } from '@/services/map/boxGeometry';
 
 import type { LayoutLabel } from '../layout/mapLayout';
 import { LINE_HEIGHT_RATIO, type Marker } from '../layout/networkGeometry';
-import { findNearestIndex, getMeanPoint, roundCoordinate } from '../layout/polyline';
+import { findNearestIndex, getMeanPoint, roundCoordinate } from '../layout/pointGeometry';
 import { getSymbolRowCandidates } from '../layout/stationSymbols';
 import type { FontWeight } from '../render/fonts';
 import { getLabelWeight } from '../render/networkShapes';

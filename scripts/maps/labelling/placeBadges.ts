@@ -5,7 +5,7 @@ import { resamplePolyline } from '@/services/map/resamplePolyline';
 import { getCanvasBox, type LayoutBadge, type LayoutNode, splitAtStops } from '../layout/mapLayout';
 import { getBadgeBox, type NetworkGeometry } from '../layout/networkGeometry';
 import { createObstacleIndex } from '../layout/obstacleIndex';
-import { containsBox, roundCoordinate } from '../layout/polyline';
+import { containsBox, roundCoordinate } from '../layout/pointGeometry';
 
 /** Angles from a line's direction of arrival at its terminus, in order of preference. */
 const TERMINUS_ANGLES = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5].map((step) => (step * Math.PI) / 6);

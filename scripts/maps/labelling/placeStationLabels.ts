@@ -6,7 +6,7 @@ import { createLabelCandidates, type LabelCandidate, type TextMeasurer } from '.
 import { getCanvasBox, type LayoutLabel } from '../layout/mapLayout';
 import type { Marker, NetworkGeometry } from '../layout/networkGeometry';
 import { createObstacleIndex, type ObstacleIndex } from '../layout/obstacleIndex';
-import { containsBox } from '../layout/polyline';
+import { containsBox } from '../layout/pointGeometry';
 
 /** A covered line has a fixed cost, plus a cost per obstacle box that grows with the overlap. */
 const COVERED_LINE_COST = 3;

@@ -5,7 +5,7 @@ import { getDistance } from '@/services/map/boxGeometry';
 import { getRequiredValue, groupBy } from '@/utils/collections';
 
 import type { LayoutBadge, LayoutNode, MapLayout } from './mapLayout';
-import { createCentredBox } from './polyline';
+import { createCentredBox } from './pointGeometry';
 import { roundCorners } from './roundCorners';
 
 /** The sizes of badges, symbols and the legend are defined for labels of this font size. */

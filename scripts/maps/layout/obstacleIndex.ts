@@ -4,7 +4,7 @@ import type { Box, Point } from '@/models/map';
 import { resamplePolyline } from '@/services/map/resamplePolyline';
 
 import { getBadgeBox, type Marker, type NetworkGeometry } from './networkGeometry';
-import { createCentredBox, toPoint } from './polyline';
+import { createCentredBox, toPoint } from './pointGeometry';
 
 /** `annotation` is a badge, a symbol, a toponym or the legend. */
 type ObstacleKind = 'line' | 'marker' | 'label' | 'annotation';

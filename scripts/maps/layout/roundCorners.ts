@@ -2,7 +2,7 @@ import type { Point } from '@/models/map';
 import { getDistance } from '@/services/map/boxGeometry';
 
 import type { LayoutNode } from './mapLayout';
-import { interpolatePoint } from './polyline';
+import { interpolatePoint } from './pointGeometry';
 
 const MAX_ARC_STEP_RADIANS = Math.PI / 20;
 

@@ -11,7 +11,7 @@ import { createToponymLayer } from '../geo/toponymLayer';
 import { createOverviewGeometry, type Overview, SCHEMATIC_OVERVIEW } from '../labelling/overviews';
 import type { MapLayout } from '../layout/mapLayout';
 import type { NetworkGeometry } from '../layout/networkGeometry';
-import { toPoint } from '../layout/polyline';
+import { toPoint } from '../layout/pointGeometry';
 import { roundCorners } from '../layout/roundCorners';
 import { placeSymbolRows } from '../layout/stationSymbols';
 

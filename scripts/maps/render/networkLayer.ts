@@ -14,7 +14,7 @@ import {
 import type { Palette } from './palette';
 import { joinVisibleFragments, type SceneLayer, type SvgFragment } from './svg';
 import type { NetworkGeometry } from '../layout/networkGeometry';
-import { toPoint } from '../layout/polyline';
+import { toPoint } from '../layout/pointGeometry';
 import type { SymbolRow } from '../layout/stationSymbols';
 
 export interface NetworkDrawing {

@@ -3,7 +3,7 @@ import { getDistance } from '@/services/map/boxGeometry';
 
 import { readTransitTables } from '../../../scripts/dataset/readTransitTables';
 import { buildMapTables } from '../../../scripts/maps/buildMapTables';
-import { toPoint } from '../../../scripts/maps/layout/polyline';
+import { toPoint } from '../../../scripts/maps/layout/pointGeometry';
 
 /** Half the length of the longest interchange capsule. */
 const MAX_ENDPOINT_DISTANCE = 15;

@@ -7,7 +7,11 @@ import { GEO_SETTINGS, projectCoordinates } from '../../../scripts/maps/geo/geoS
 import { getCanvasBox, readLayout } from '../../../scripts/maps/layout/mapLayout';
 import { createNetworkGeometry, getBadgeBox } from '../../../scripts/maps/layout/networkGeometry';
 import { createObstacleIndex } from '../../../scripts/maps/layout/obstacleIndex';
-import { containsBox, createCentredBox, getMeanPoint } from '../../../scripts/maps/layout/polyline';
+import {
+  containsBox,
+  createCentredBox,
+  getMeanPoint,
+} from '../../../scripts/maps/layout/pointGeometry';
 import { placeSymbolRows } from '../../../scripts/maps/layout/stationSymbols';
 import { getLegendBox } from '../../../scripts/maps/render/legendLayer';
 

@@ -9,7 +9,7 @@ import { parseHexColour } from '@/utils/contrast';
 
 import { readTransitTables } from '../../../scripts/dataset/readTransitTables';
 import { buildMapTables } from '../../../scripts/maps/buildMapTables';
-import { toPoint } from '../../../scripts/maps/layout/polyline';
+import { toPoint } from '../../../scripts/maps/layout/pointGeometry';
 import { getPalette, getStrokeColour } from '../../../scripts/maps/render/palette';
 import { getImagePath, MAP_ASSET_DIRECTORY } from '../../../scripts/maps/tiles/imagePaths';
 import {

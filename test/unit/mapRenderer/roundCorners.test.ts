@@ -1,6 +1,6 @@
 import { getDistance } from '@/services/map/boxGeometry';
 
-import { toCoordinatePair } from '../../../scripts/maps/layout/polyline';
+import { toCoordinatePair } from '../../../scripts/maps/layout/pointGeometry';
 import { roundCorners } from '../../../scripts/maps/layout/roundCorners';
 
 const START = { stationId: 'start', x: 0, y: 0 };
