@@ -1,7 +1,7 @@
 import type { Box, Point } from '@/models/map';
 import { clampValue } from '@/services/map/boxGeometry';
 
-import type { LayoutLabel } from '../layout/mapLayout';
+import { ALIGNMENT_RATIOS, type LayoutLabel } from '../layout/mapLayout';
 import { LINE_HEIGHT_RATIO, type Marker } from '../layout/networkGeometry';
 import { findNearestIndex, getMeanPoint, roundCoordinate } from '../layout/pointGeometry';
 import { getSymbolRowCandidates } from '../layout/stationSymbols';
@@ -59,7 +59,7 @@ function positionBox(
     y: y + direction.y * (radius + gap),
   });
   const contact = offsetPoint(axis[findNearestIndex(axis, offsetPoint(getMeanPoint(axis)))]);
-  const x = contact.x - w * { start: 0, middle: 0.5, end: 1 }[getAlignment(direction)];
+  const x = contact.x - w * ALIGNMENT_RATIOS[getAlignment(direction)];
   const y = contact.y + (h * (clampValue(direction.y * Math.SQRT2, -1, 1) - 1)) / 2;
   return { x: roundCoordinate(x), y: roundCoordinate(y), w, h };
 }

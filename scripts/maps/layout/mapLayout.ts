@@ -20,6 +20,9 @@ export interface LayoutLabel {
   box: Box;
 }
 
+/** Position of a label's text anchor, as a fraction of its box width. */
+export const ALIGNMENT_RATIOS = { start: 0, middle: 0.5, end: 1 };
+
 /** Centre of a badge. `lineId` is the line's short name. */
 export interface LayoutBadge extends Point {
   lineId: string;

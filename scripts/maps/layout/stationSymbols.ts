@@ -3,8 +3,9 @@ import type { StationId } from '@/models/identifiers';
 import type { Box, Point } from '@/models/map';
 import type { Station } from '@/models/station';
 import { expandBox, getBoxCentre } from '@/services/map/boxGeometry';
+import { isStepFree } from '@/services/network/networkQueries';
 
-import type { LayoutLabel } from './mapLayout';
+import { ALIGNMENT_RATIOS, type LayoutLabel } from './mapLayout';
 import type { NetworkGeometry } from './networkGeometry';
 import { createObstacleIndex } from './obstacleIndex';
 
@@ -29,7 +30,7 @@ export interface SymbolRow {
 
 export function getSymbolKinds(station: Station, { connections }: TransitTables): SymbolKind[] {
   const hasSymbol: Record<SymbolKind, boolean> = {
-    step_free: station.features.includes('step_free'),
+    step_free: isStepFree(station),
     rail: connections.some(({ stationId, mode }) => stationId === station.id && mode === 'rail'),
     // An `airport` connection can also be a bus to the airport, which gets no symbol.
     airport: station.hasAirportSupplement,
@@ -46,7 +47,7 @@ export function getSymbolRowCandidates(
   const size = { w: (symbolCount - 1) * SYMBOL_PITCH + SYMBOL_SIZE, h: SYMBOL_SIZE };
   const centre = getBoxCentre(box);
   const sideY = centre.y - size.h / 2;
-  const stackX = box.x + (box.w - size.w) * { start: 0, middle: 0.5, end: 1 }[align];
+  const stackX = box.x + (box.w - size.w) * ALIGNMENT_RATIOS[align];
   const left = { x: box.x - SIDE_GAP - size.w, y: sideY, ...size };
   const right = { x: box.x + box.w + SIDE_GAP, y: sideY, ...size };
   const above = { x: stackX, y: box.y - STACK_GAP - size.h, ...size };

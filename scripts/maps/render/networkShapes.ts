@@ -4,7 +4,7 @@ import { getLineColours } from '@/utils/lineColours';
 import type { FontWeight } from './fonts';
 import { getStrokeColour, type Palette } from './palette';
 import { drawBox, drawStroke, drawText, getHaloAttributes } from './svg';
-import type { LayoutBadge, LayoutLabel } from '../layout/mapLayout';
+import { ALIGNMENT_RATIOS, type LayoutBadge, type LayoutLabel } from '../layout/mapLayout';
 import {
   BASE_FONT_SIZE,
   type DrawnLine,
@@ -95,7 +95,7 @@ export function drawLabel(
   palette: Palette,
 ): string {
   const attributes = {
-    x: { start: box.x, middle: box.x + box.w / 2, end: box.x + box.w }[align],
+    x: box.x + box.w * ALIGNMENT_RATIOS[align],
     fill: palette.text,
     'font-size': fontSize,
     'font-weight': weight,
