@@ -94,14 +94,13 @@ export function placeToponyms(
   const canvas = expandBox(getCanvasBox(layout), -layout.fontSize / 2);
   const obstacles = createObstacleIndex(geometry);
   reservedBoxes.forEach((box) => obstacles.addObstacle(box, 'annotation'));
-  const isFree = (box: Box, { canCoverLine }: ToponymStyle): boolean =>
-    containsBox(canvas, box) &&
-    obstacles
-      .findObstacles(box)
-      .every(
-        ({ kind, ownerId }, _, [first]) =>
-          canCoverLine && kind === 'line' && ownerId === first.ownerId,
-      );
+  const isFree = (box: Box, { canCoverLine }: ToponymStyle): boolean => {
+    const hits = obstacles.findObstacles(box);
+    return (
+      containsBox(canvas, box) &&
+      hits.every((hit) => canCoverLine && hit.kind === 'line' && hit.ownerId === hits[0].ownerId)
+    );
+  };
   const toponyms: Toponym[] = [];
 
   const placeFeature = (feature: MapFeature, style: ToponymStyle): void => {
@@ -116,11 +115,11 @@ export function placeToponyms(
       ),
     );
     const height = textLines.length * fontSize * LINE_HEIGHT_RATIO;
-    const namesakes = toponyms.filter((toponym) => toponym.text === text);
+    const sameTextToponyms = toponyms.filter((toponym) => toponym.text === text);
     const getPositions = style.isAlongPath ? getPathPositions : getAreaPositions;
     for (const { centre, angleDegrees, boxes } of getPositions(feature, width, height, fontSize)) {
       const paddedBoxes = boxes.map((box) => expandBox(box, fontSize * CLEARANCE_RATIO));
-      const isRepeat = namesakes.some(
+      const isRepeat = sameTextToponyms.some(
         (other) => getDistance(other.centre, centre) < fontSize * REPEAT_DISTANCE_RATIO,
       );
       if (!isRepeat && paddedBoxes.every((box) => isFree(box, style))) {
@@ -133,7 +132,7 @@ export function placeToponyms(
           box: getBoundingBox(boxes.flatMap(getBoxCorners)),
         };
         toponyms.push(toponym);
-        namesakes.push(toponym);
+        sameTextToponyms.push(toponym);
         paddedBoxes.forEach((box) => obstacles.addObstacle(box, 'annotation'));
       }
     }

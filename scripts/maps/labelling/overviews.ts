@@ -1,8 +1,9 @@
 import type { TransitTables } from '@/models/dataset';
+import type { StationId } from '@/models/identifiers';
 
 import { annotateNetwork } from './annotateNetwork';
 import type { LayoutMetrics } from '../layout/mapLayout';
-import type { Marker, NetworkGeometry } from '../layout/networkGeometry';
+import type { DrawnLine, Marker, NetworkGeometry } from '../layout/networkGeometry';
 import { getSymbolKinds } from '../layout/stationSymbols';
 
 /** A station with a lower rank is labelled first. */
@@ -37,6 +38,13 @@ export const SCHEMATIC_OVERVIEW: Overview = {
   maxMarkerRank: RANKS.interchange,
 };
 
+/** A loop starts and ends at one station, and has no terminus. */
+function isTerminus({ nodes }: DrawnLine, stationId: StationId): boolean {
+  const firstId = nodes[0].stationId;
+  const lastId = nodes[nodes.length - 1].stationId;
+  return firstId !== lastId && (stationId === firstId || stationId === lastId);
+}
+
 function getRank(
   { station, isInterchange }: Marker,
   { layout, lines }: NetworkGeometry,
@@ -48,12 +56,7 @@ function getRank(
   if (station.lineIds.length >= MIN_HUB_LINE_COUNT) {
     return RANKS.hub;
   }
-  const isTerminus = lines.some(
-    ({ nodes }) =>
-      [nodes[0], nodes[nodes.length - 1]].filter((end) => end.stationId === station.id).length ===
-      1,
-  );
-  if (isTerminus) {
+  if (lines.some((line) => isTerminus(line, station.id))) {
     return RANKS.terminus;
   }
   if (isInterchange) {

@@ -36,11 +36,11 @@ export function placeTerminusBadges(geometry: NetworkGeometry): LayoutBadge[] {
   const obstacles = createObstacleIndex(geometry);
   const bounds = expandBox(getCanvasBox(geometry.layout), -fontSize * TERMINUS_CLEARANCE_RATIO);
   const allNodes = Object.values(geometry.layout.lines).flat();
-  const isDeadEnd = ({ stationId }: LayoutNode): boolean =>
+  const isSingleLineStop = ({ stationId }: LayoutNode): boolean =>
     allNodes.filter((node) => node.stationId === stationId).length === 1;
   const badges: LayoutBadge[] = [];
   for (const { shortName, nodes } of geometry.lines) {
-    for (const path of [nodes, [...nodes].reverse()].filter(([end]) => isDeadEnd(end))) {
+    for (const path of [nodes, [...nodes].reverse()].filter(([end]) => isSingleLineStop(end))) {
       const badge = getTerminusCandidates(resamplePolyline(path, fontSize), fontSize)
         .map((centre) => createBadge(shortName, centre))
         .filter((candidate) => containsBox(bounds, getBadgeBox(candidate, fontSize)))
