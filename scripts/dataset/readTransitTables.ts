@@ -1,9 +1,10 @@
 import type { TransitTables } from '@/models/dataset';
 import { DAY_TYPES } from '@/models/schedule';
 
+import { applyExtension } from './applyExtension';
 import { buildAccesses } from './buildAccesses';
 import { buildLandmarks } from './buildLandmarks';
-import { applyExtension, buildLineTables } from './buildLineTables';
+import { buildLineTables } from './buildLineTables';
 import { buildStations } from './buildStations';
 import { buildTransfers } from './buildTransfers';
 import { readCuratedData } from './curatedData';

@@ -1,4 +1,4 @@
-import { applyExtension } from '../../../scripts/dataset/buildLineTables';
+import { applyExtension } from '../../../scripts/dataset/applyExtension';
 
 const topology = { lines: [{ id: '1', stationIds: ['a', 'b', 'c'] }], segments: [] };
 
