@@ -56,6 +56,8 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withAndroidManifests',
     ['./plugins/withAndroidAccentColour', ACCENT_COLOURS],
+    // An app built with the iOS 27 SDK does not launch without the UIScene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-location',

@@ -24,6 +24,7 @@ export function checkIosProject(projectDirectory: string): void {
     '<key>CFBundleDisplayName</key><string>Andén</string>',
     '<key>CFBundleName</key><string>Andén</string>',
     '<key>UIUserInterfaceStyle</key><string>Automatic</string>',
+    '<key>UIApplicationSceneManifest</key>',
     ...LANGUAGES.map((language) => `<string>${language}</string>`),
   ]);
   for (const language of LANGUAGES) {
