@@ -51,7 +51,7 @@ export function MapTiles({
     <MapBoxView key={key} testID={`map-tile-${key}`} box={box}>
       <Image
         source={sources[key]()}
-        alt=""
+        accessibilityLabel=""
         contentFit="fill"
         allowDownscaling={false}
         cachePolicy="none"

@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { useCameraSnapshot } from '@/hooks/useCameraSnapshot';
 import { useTheme } from '@/hooks/useTheme';
@@ -51,6 +51,7 @@ export function RouteOverlay({ scene, camera, drawing }: RouteOverlayProps): Rea
   const labelHoles = labelBoxes
     .map((box) => formatRoundedBox(expandBox(box, LABEL_PADDING), LABEL_CORNER_RADIUS))
     .join('');
+  const dimmedArea = frame ? formatRoundedBox(frame, 0) + labelHoles : '';
 
   return (
     <>
@@ -71,12 +72,16 @@ export function RouteOverlay({ scene, camera, drawing }: RouteOverlayProps): Rea
               viewBox={formatViewBox(frame)}
               preserveAspectRatio="none"
             >
-              <Path
-                d={formatRoundedBox(frame, 0) + labelHoles}
-                fill={scrimColour}
-                fillRule="evenodd"
-              />
-              <RouteStrokes drawing={drawing} imageSet={imageSet} scale={scale} />
+              <Defs>
+                <ClipPath id="dimmed-area">
+                  <Path d={dimmedArea} clipRule="evenodd" />
+                </ClipPath>
+              </Defs>
+              <Path d={dimmedArea} fill={scrimColour} fillRule="evenodd" />
+              {/* The clip keeps the route off its labels. Phones read `clipRule` from the group. */}
+              <G clipPath="url(#dimmed-area)" clipRule="evenodd">
+                <RouteStrokes drawing={drawing} imageSet={imageSet} scale={scale} />
+              </G>
             </Svg>
           </MapBoxView>
         )}
