@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionTileRow } from '@/components/common/ActionTileRow';
 import { Button } from '@/components/common/Button';
+import { EndpointTile } from '@/components/station/EndpointTile';
 import { useMapStore, useTripStore } from '@/contexts/storesContext';
 import { useFavouriteToggle } from '@/hooks/useFavouriteToggle';
 import { useOpenTab } from '@/hooks/useOpenTab';
@@ -32,19 +33,8 @@ export function StationSheetActions({ stationId }: { stationId: StationId }): Re
 
   return (
     <ActionTileRow>
-      <Button
-        shape="tile"
-        variant="filled"
-        icon="radio-button-on"
-        label={t('common.actions.fromHere')}
-        onPress={() => selectEndpoint('origin')}
-      />
-      <Button
-        shape="tile"
-        icon="flag"
-        label={t('common.actions.toHere')}
-        onPress={() => selectEndpoint('destination')}
-      />
+      <EndpointTile kind="origin" onPress={selectEndpoint} />
+      <EndpointTile kind="destination" onPress={selectEndpoint} />
       <Button
         shape="tile"
         icon="information-circle"

@@ -10,6 +10,8 @@ import { useShowOnMap } from '@/hooks/useShowOnMap';
 import type { Station } from '@/models/station';
 import type { EndpointKind } from '@/models/trip';
 
+import { EndpointTile } from './EndpointTile';
+
 export function StationActionTiles({ station }: { station: Station }): ReactNode {
   const { t } = useTranslation();
   const chooseEndpoint = useTripStore((state) => state.chooseEndpoint);
@@ -24,19 +26,8 @@ export function StationActionTiles({ station }: { station: Station }): ReactNode
 
   return (
     <ActionTileRow>
-      <Button
-        shape="tile"
-        variant="filled"
-        icon="radio-button-on"
-        label={t('common.actions.fromHere')}
-        onPress={() => openRoute('origin')}
-      />
-      <Button
-        shape="tile"
-        icon="flag"
-        label={t('common.actions.toHere')}
-        onPress={() => openRoute('destination')}
-      />
+      <EndpointTile kind="origin" onPress={openRoute} />
+      <EndpointTile kind="destination" onPress={openRoute} />
       <Button
         shape="tile"
         icon="map"
