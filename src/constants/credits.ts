@@ -28,5 +28,6 @@ export const CREDITS = {
   design: [
     { id: 'inter', attribution: 'Inter', url: 'https://rsms.me/inter' },
     { id: 'ionicons', attribution: 'Ionicons', url: 'https://ionic.io/ionicons' },
+    { id: 'materialIcons', attribution: 'Material Icons', url: 'https://fonts.google.com/icons' },
   ],
 } as const satisfies Record<string, readonly Credit[]>;
