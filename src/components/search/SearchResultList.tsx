@@ -60,6 +60,8 @@ export function SearchResultList({ results, onSelect }: SearchResultListProps): 
       ref={listRef}
       data={results}
       keyExtractor={getResultKey}
+      // FlashList throws when a pooled cell's index is past the end of a shorter result list.
+      maxItemsInRecyclePool={0}
       getItemType={(result) => result.kind}
       renderItem={({ item, index }) => (
         <CardRow isFirst={index === 0} isLast={index === results.length - 1}>
