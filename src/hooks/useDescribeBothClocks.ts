@@ -14,7 +14,7 @@ export function useDescribeBothClocks(): (instant: Date) => string | null {
   const { clock } = useServices();
   return (instant) => {
     const networkTime = getZonedDateTime(instant, timeZone).time;
-    const phoneTime = getZonedDateTime(instant, clock.getTimeZone()).time;
+    const phoneTime = getZonedDateTime(instant, clock.getTimeZone() ?? timeZone).time;
     return networkTime === phoneTime
       ? null
       : t('route.summary.bothClocks', { networkTime, phoneTime });

@@ -29,7 +29,8 @@ export function IosDateTimePicker({
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View style={styles.container} onAccessibilityEscape={onCancel}>
+      {/* A collapsed view has no native children, so VoiceOver's escape would not reach it. */}
+      <View collapsable={false} style={styles.container} onAccessibilityEscape={onCancel}>
         <Pressable
           testID="picker-backdrop"
           accessible={false}

@@ -39,8 +39,8 @@ export interface UrlOpener {
 
 export interface Clock {
   getNow(): Date;
-  /** Returns the phone's IANA time zone. */
-  getTimeZone(): string;
+  /** Returns the phone's IANA time zone, or null when it has none. */
+  getTimeZone(): string | null;
 }
 
 /** The picker is open while it is mounted. */

@@ -29,6 +29,12 @@ test('the time zone is read again after it changes', () => {
   expect(services.clock.getTimeZone()).toBe('Europe/Madrid');
 });
 
+test('a custom time zone id is reported as no time zone', () => {
+  getCalendars.mockReturnValue([{ timeZone: 'GMT+01:00' }]);
+
+  expect(services.clock.getTimeZone()).toBeNull();
+});
+
 test('the language tags keep their order of preference', () => {
   getLocales.mockReturnValue([{ languageTag: 'eu-ES' }, { languageTag: 'es-ES' }]);
 

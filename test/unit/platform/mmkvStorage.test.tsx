@@ -4,12 +4,10 @@ import { createMmkvStorage } from '@/platform/mmkvStorage';
 
 beforeEach(() => {
   const values = new Map();
-  createMMKV
-    .mockReset()
-    .mockReturnValue({
-      getString: (key) => values.get(key),
-      set: (key, value) => values.set(key, value),
-    });
+  createMMKV.mockReset().mockReturnValue({
+    getString: (key) => values.get(key),
+    set: (key, value) => values.set(key, value),
+  });
 });
 
 test('a value is read back after a restart', () => {
