@@ -11,7 +11,7 @@ import { useNow } from '@/contexts/NowProvider';
 import { useServiceTime } from '@/hooks/useServiceTime';
 import type { Line } from '@/models/line';
 import type { DayType } from '@/models/schedule';
-import { containsServiceTime, mergeEqualBands } from '@/services/info/headwayBands';
+import { containsServiceTime } from '@/services/info/headwayBands';
 import { getHeadwayBands } from '@/services/schedule/headways';
 import { getOpeningStatus } from '@/services/schedule/openingHours';
 import { getLineColours } from '@/utils/lineColours';
@@ -30,9 +30,7 @@ export function HeadwayChart({ sections, dayType }: HeadwayChartProps): ReactNod
   const network = useNetwork();
   const serviceTime = useServiceTime();
   const { isOpen } = getOpeningStatus(network, useNow());
-  const sectionBands = sections.map((line) =>
-    mergeEqualBands(getHeadwayBands(network, line.id, dayType)),
-  );
+  const sectionBands = sections.map((line) => getHeadwayBands(network, line.id, dayType));
   const maxMinutes = Math.max(...sectionBands.flat().map((band) => band.minutes));
   return sections.map((line, index) => (
     <ListSection

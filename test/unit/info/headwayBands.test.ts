@@ -1,27 +1,9 @@
-import { containsServiceTime, formatHeadway, mergeEqualBands } from '@/services/info/headwayBands';
+import { containsServiceTime, formatHeadway } from '@/services/info/headwayBands';
 import { getServiceMinutes } from '@/services/schedule/serviceDay';
 
 function createBand(fromTime, toTime, minutes) {
-  return Object.freeze({ lineId: '1', dayType: 'weekday', fromTime, toTime, minutes });
+  return { lineId: '1', dayType: 'weekday', fromTime, toTime, minutes };
 }
-
-describe('mergeEqualBands', () => {
-  test('joins contiguous bands with the same headway', () => {
-    const bands = [
-      createBand('21:00', '22:00', 5),
-      createBand('22:00', '00:00', 7.5),
-      createBand('00:00', '02:00', 7.5),
-    ];
-
-    expect(mergeEqualBands(bands)).toEqual([bands[0], createBand('22:00', '02:00', 7.5)]);
-  });
-
-  test('keeps bands with a gap between them apart', () => {
-    const bands = [createBand('06:00', '07:00', 5), createBand('08:00', '09:00', 5)];
-
-    expect(mergeEqualBands(bands)).toEqual(bands);
-  });
-});
 
 test.each([
   ['weekday', '22:59', false],
