@@ -2,7 +2,11 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useNetwork } from '@/contexts/networkContext';
 import { useServices } from '@/contexts/servicesContext';
-import { acquirePosition, type PositionFailure } from '@/services/nearby/acquirePosition';
+import {
+  acquirePosition,
+  isApproximateAccuracy,
+  type PositionFailure,
+} from '@/services/nearby/acquirePosition';
 import { findNearestStation, type NearbyStation } from '@/services/nearby/nearbyStations';
 
 interface NearestStationRequest {
@@ -13,7 +17,7 @@ interface NearestStationRequest {
 
 /** Finds the nearest station on request. A fix that arrives after unmounting is discarded. */
 export function useNearestStation(
-  onFound: (nearest: NearbyStation) => void,
+  onFound: (nearest: NearbyStation, isApproximate: boolean) => void,
 ): NearestStationRequest {
   const network = useNetwork();
   const { location } = useServices();
@@ -41,7 +45,7 @@ export function useNearestStation(
     setStatus(result.status === 'located' ? 'idle' : result.status);
     const nearest = result.status === 'located' && findNearestStation(network, result.position);
     if (nearest) {
-      onFound(nearest);
+      onFound(nearest, isApproximateAccuracy(result.position.accuracyMetres));
     }
   }
 

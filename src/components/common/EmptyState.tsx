@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -27,12 +28,13 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const { colours } = useTheme();
+  useAnnouncement(title);
   return (
     <View style={styles.container}>
       <View style={[styles.iconCircle, { backgroundColor: colours.surface }]}>
         <Icon name={icon} size="hero" colour={tone} />
       </View>
-      <AppText role="heading" aria-live="polite" variant="subheading" style={styles.text}>
+      <AppText role="heading" variant="subheading" style={styles.text}>
         {title}
       </AppText>
       <AppText colour="textSecondary" style={[styles.text, styles.message]}>

@@ -5,10 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { SPACING } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
+import { isApproximateAccuracy } from '@/services/nearby/acquirePosition';
 import { formatDistance } from '@/utils/format';
-
-/** A larger uncertainty is comparable to the distance between stations, and can reorder them. */
-const MAX_PRECISE_ACCURACY_METRES = 200;
 
 interface PositionNoticesProps {
   accuracyMetres: number | null;
@@ -18,7 +16,7 @@ interface PositionNoticesProps {
 export function PositionNotices({ accuracyMetres, isOutOfRange }: PositionNoticesProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isApproximate = accuracyMetres !== null && accuracyMetres > MAX_PRECISE_ACCURACY_METRES;
+  const isApproximate = isApproximateAccuracy(accuracyMetres);
   if (!isApproximate && !isOutOfRange) {
     return null;
   }

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { SPACING } from '@/constants/theme';
 import { useNetwork } from '@/contexts/networkContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDescribeBothClocks } from '@/hooks/useDescribeBothClocks';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useShowOnMap } from '@/hooks/useShowOnMap';
@@ -23,9 +24,11 @@ export function RouteSummary({ option: { route, fare } }: { option: TripOption }
   const describeBothClocks = useDescribeBothClocks();
   const { duration, arrival, transfers } = describeRoute(useNetwork(), route, t);
   const bothClocks = describeBothClocks(route.arriveAt);
+  // The arrival is left out, because it changes every minute.
+  useAnnouncement(`${duration}, ${transfers}`);
   return (
     <Card testID="route-summary" style={styles.card}>
-      <View accessible aria-live="polite">
+      <View accessible>
         <View style={[styles.row, styles.headline]}>
           <AppText variant="title">{duration}</AppText>
           <AppText variant="subheading">{arrival}</AppText>

@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { useToastStore } from '@/contexts/storesContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNearestStation } from '@/hooks/useNearestStation';
 import { useTheme } from '@/hooks/useTheme';
@@ -23,20 +24,18 @@ export function NearestStationRow({
   const { colours } = useTheme();
   const language = useLanguage();
   const showToast = useToastStore((state) => state.showToast);
-  const { status, requestNearestStation } = useNearestStation(({ station, distanceMetres }) => {
-    const distance = formatDistance(distanceMetres, language);
-    showToast({ message: t('search.nearest.found', { station: station.name, distance }) });
-    onSelect(station.id);
+  const { status, requestNearestStation } = useNearestStation((nearest, isApproximate) => {
+    const message = t(isApproximate ? 'search.nearest.approximate' : 'search.nearest.found', {
+      station: nearest.station.name,
+      distance: formatDistance(nearest.distanceMetres, language),
+    });
+    showToast({ message });
+    onSelect(nearest.station.id);
   });
   const isLocating = status === 'locating';
   const hasFailed = status !== 'idle' && !isLocating;
   const statusText = isLocating ? t('nearby.locating') : t(`search.nearest.${status}`);
-
-  useEffect(() => {
-    if (status !== 'idle') {
-      AccessibilityInfo.announceForAccessibility(statusText);
-    }
-  }, [status, statusText]);
+  useAnnouncement(status === 'idle' ? null : statusText);
 
   return (
     <Card>

@@ -27,6 +27,7 @@ export const search = {
     disabled: 'Location is turned off. Turn it on and tap to try again.',
     unavailable: 'Could not find your location. Tap to try again.',
     found: '{{station}} is your nearest station, about {{distance}} away',
+    approximate: 'Your location is approximate, so {{station}} may not be your nearest station',
   },
   line: {
     stationCount_one: '{{count}} station',

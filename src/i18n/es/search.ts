@@ -38,6 +38,7 @@ export const search: typeof english = {
     disabled: 'La ubicación está desactivada. Actívala y toca para reintentar.',
     unavailable: 'No se ha podido obtener tu ubicación. Toca para reintentar.',
     found: '{{station}} es tu estación más cercana, a unos {{distance}}',
+    approximate: 'Tu ubicación es aproximada: puede que {{station}} no sea la estación más cercana',
   },
   line: {
     stationCount_one: '{{count}} estación',

@@ -2,11 +2,19 @@ import type { LocationPermission, LocationProvider, PositionFix } from '@/platfo
 
 const POSITION_TIMEOUT_MS = 10_000;
 
+/** A larger uncertainty is comparable to the distance between stations, and can reorder them. */
+const MAX_PRECISE_ACCURACY_METRES = 200;
+
 /** `disabled`: location services are off. `unavailable`: a timeout or a provider error. */
 export type PositionFailure = 'denied' | 'disabled' | 'unavailable';
 
 export type PositionResult =
   { status: 'located'; position: PositionFix } | { status: PositionFailure };
+
+/** An unknown (null) accuracy counts as precise. */
+export function isApproximateAccuracy(accuracyMetres: number | null): accuracyMetres is number {
+  return accuracyMetres !== null && accuracyMetres > MAX_PRECISE_ACCURACY_METRES;
+}
 
 async function readPositionWithTimeout(location: LocationProvider): Promise<PositionResult> {
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -79,6 +79,15 @@ describe('"Nearest station"', () => {
     expect(getField('origin')).toHaveAccessibleName(/Sol/);
   });
 
+  test('warns that an approximate position may give the wrong station', async () => {
+    const position = { lat: 40.41694, lon: -3.70361, accuracyMetres: 2000 };
+    await renderPicker('origin', { location: createFakeLocationProvider({ position }) });
+
+    await pressButton(/^Nearest station/);
+
+    expect(screen.getByText(/Sol may not be your nearest station/)).toBeOnTheScreen();
+  });
+
   test.each([
     [{ permission: 'denied' }, /^Allow location access/],
     [{ servicesEnabled: false }, /^Location is turned off/],
