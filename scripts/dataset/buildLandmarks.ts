@@ -18,12 +18,11 @@ export function buildLandmarks(
   const stationsById = indexById(stations);
   return landmarks.flatMap(({ lat, lon, ...landmark }) => {
     const position = { lat, lon };
-    const curatedStation = stationsById.get(stationIdsByName[landmark.name]);
-    const candidates = curatedStation ? [curatedStation] : stations;
-    const station = findNearestPoint(position, candidates, STATION_RADIUS_METRES);
-    if (!station) {
+    const nearestStation = findNearestPoint(position, stations, STATION_RADIUS_METRES);
+    if (!nearestStation) {
       return [];
     }
+    const station = stationsById.get(stationIdsByName[landmark.name]) ?? nearestStation;
     const distanceMetres = Math.round(getDistanceMetres(position, station));
     return { ...landmark, stationId: station.id, distanceMetres };
   });

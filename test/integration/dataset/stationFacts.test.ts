@@ -105,7 +105,11 @@ describe('Madrid landmarks', () => {
     expect(network.landmarks).toContainEqual(expect.objectContaining({ name, stationId }));
   });
 
-  it('omits landmarks farther than 1 km from a station', () => {
-    expect(network.landmarks.filter((landmark) => landmark.distanceMetres > 1000)).toEqual([]);
+  it('has a station over 1 km away only where that station is curated', () => {
+    const distantLandmarks = network.landmarks.filter(
+      ({ distanceMetres }) => distanceMetres > 1000,
+    );
+
+    expect(distantLandmarks.map(({ stationId }) => stationId)).toEqual(['begona']);
   });
 });

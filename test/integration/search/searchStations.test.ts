@@ -76,6 +76,8 @@ describe.each([
       ['metro sol', 'Sol'],
       ['tribunal station', 'Tribunal'],
       ['plaza de callao', 'Callao'],
+      ['estadio santiago bernabeu', 'Santiago Bernabéu'],
+      ['bernabeu stadium', 'Santiago Bernabéu'],
     ],
   ],
   [
@@ -218,4 +220,8 @@ test('any text gives distinct results, whatever its Unicode form and trailing sy
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test('finds a landmark whose curated station is over 1 km from its centre', () => {
+  expect(searchNames('ramon y cajal')).toEqual(['Hospital Universitario Ramón y Cajal']);
 });
