@@ -40,16 +40,19 @@ export function createStores(
   const persistence = createPersistence(storage, () =>
     toast.getState().showToast({ message: getSaveErrorMessage() }),
   );
-  const favourites = createFavouritesStore(persistence, () => clock.getNow());
+  const getNow = (): Date => clock.getNow();
+  const favourites = createFavouritesStore(persistence, getNow);
   const map = createMapStore();
-  const recentTrips = createRecentTripsStore(persistence);
+  const recentTrips = createRecentTripsStore(persistence, getNow);
   const settings = createSettingsStore(persistence);
 
   function handleEndpointsChange({ origin, destination }: EndpointSelection): void {
-    map.getState().setTarget(null);
+    const isTrip = origin !== null && destination !== null && origin !== destination;
+    const keepsRouteOnMap = isTrip && map.getState().target?.kind === 'route';
+    map.getState().setTarget(keepsRouteOnMap ? { kind: 'route' } : null);
     settings.getState().updateSettings({ lastOrigin: origin, lastDestination: destination });
-    if (origin !== null && destination !== null && origin !== destination) {
-      recentTrips.getState().addTrips([{ originId: origin, destinationId: destination }]);
+    if (isTrip) {
+      recentTrips.getState().recordTrip({ originId: origin, destinationId: destination });
     }
   }
 
