@@ -26,7 +26,7 @@ function formatClosures(label: string, closures: readonly Closure[]): string[] {
 function formatOption(network: MetroNetwork, option: TripOption): string[] {
   const { kind, route, fare, lastTrainWarnings, unconfirmedClosures } = option;
   return [
-    `${t(`route.options.${kind}`)}: ${formatRouteMessage(network, route, t)}`,
+    `${t(`route.options.${kind}`)}: ${formatRouteMessage(network, route, t, LANGUAGE)}`,
     ...(fare ? [`Fare: ${formatPrice(fare.totalCents, LANGUAGE)}`] : []),
     ...lastTrainWarnings.map(
       ({ lineId, stationId, lastTrainAt }) =>
@@ -38,11 +38,11 @@ function formatOption(network: MetroNetwork, option: TripOption): string[] {
 }
 
 function formatNotices(network: MetroNetwork, trip: FoundTrip): string[] {
-  const { nextOpeningAt, latestDepartureAt, avoidedClosures } = trip;
+  const { nextOpeningAt, latestDeparture, avoidedClosures } = trip;
   return [
     ...(nextOpeningAt ? [`Closed until ${formatInstant(network, nextOpeningAt)}`] : []),
-    ...(latestDepartureAt
-      ? [`Latest departure: ${formatInstant(network, latestDepartureAt)}`]
+    ...(latestDeparture
+      ? [`Latest departure: ${formatInstant(network, latestDeparture.route.departAt)}`]
       : []),
     ...formatClosures('Avoided', avoidedClosures),
   ];

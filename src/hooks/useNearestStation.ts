@@ -2,12 +2,17 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useNetwork } from '@/contexts/networkContext';
 import { useServices } from '@/contexts/servicesContext';
+import { useSettingsStore } from '@/contexts/storesContext';
+import type { Station } from '@/models/station';
 import {
   acquirePosition,
   isApproximateAccuracy,
   type PositionFailure,
 } from '@/services/nearby/acquirePosition';
 import { findNearestStation, type NearbyStation } from '@/services/nearby/nearbyStations';
+import { isStepFree } from '@/services/network/networkQueries';
+
+import { useGetStationStatus } from './useGetStationStatus';
 
 interface NearestStationRequest {
   status: 'idle' | 'locating' | PositionFailure;
@@ -15,12 +20,17 @@ interface NearestStationRequest {
   requestNearestStation(): Promise<void>;
 }
 
-/** Finds the nearest station on request. A fix that arrives after unmounting is discarded. */
+/**
+ * Finds on request the nearest station that is open, and step-free when that setting is on. A fix
+ * that arrives after unmounting is discarded.
+ */
 export function useNearestStation(
   onFound: (nearest: NearbyStation, isApproximate: boolean) => void,
 ): NearestStationRequest {
   const network = useNetwork();
   const { location } = useServices();
+  const getStationStatus = useGetStationStatus();
+  const stepFree = useSettingsStore((state) => state.stepFree);
   const [status, setStatus] = useState<NearestStationRequest['status']>('idle');
   const isPendingRef = useRef(false);
 
@@ -30,6 +40,10 @@ export function useNearestStation(
     },
     [],
   );
+
+  function isUsable(station: Station): boolean {
+    return getStationStatus(station.id) === 'open' && (!stepFree || isStepFree(station));
+  }
 
   async function requestNearestStation(): Promise<void> {
     if (isPendingRef.current) {
@@ -43,7 +57,8 @@ export function useNearestStation(
     }
     isPendingRef.current = false;
     setStatus(result.status === 'located' ? 'idle' : result.status);
-    const nearest = result.status === 'located' && findNearestStation(network, result.position);
+    const nearest =
+      result.status === 'located' && findNearestStation(network, result.position, isUsable);
     if (nearest) {
       onFound(nearest, isApproximateAccuracy(result.position.accuracyMetres));
     }

@@ -49,12 +49,19 @@ export interface TripOption {
   unconfirmedClosures: Closure[];
 }
 
-/** Endpoint that is not step-free, with the nearest station that is. */
+/** Endpoint that is not step-free, with the nearest station that is, which may be the other endpoint. */
 export interface StepFreeSuggestion {
   endpoint: EndpointKind;
   stationId: StationId;
   suggestedStationId: StationId;
   distanceMetres: number;
+}
+
+/** The last departure that completes a trip. Its route can differ from every option. */
+export interface LatestDeparture {
+  route: RouteResult;
+  /** Closures without which a later departure would complete the trip. */
+  limitingClosures: Closure[];
 }
 
 export interface FoundTrip {
@@ -67,8 +74,8 @@ export interface FoundTrip {
   nextOpeningAt: Date | null;
   /** Special hours of the service day that the departure, or the next opening, belongs to. */
   specialHours: SpecialHours | null;
-  /** Set late in the evening: the latest departure that completes the trip. */
-  latestDepartureAt: Date | null;
+  /** Set late in the evening, for a trip that boards a train. */
+  latestDeparture: LatestDeparture | null;
 }
 
 export type TripPlan =

@@ -17,26 +17,32 @@ import { useTripPlan } from '@/hooks/useTripPlan';
 
 export function RouteScreen(): ReactNode {
   const { t } = useTranslation();
-  const { plan, selectedOption } = useTripPlan();
+  const { plan, selectedOption, warnings } = useTripPlan();
   const endpoints = useTripStore((state) => state.endpoints);
   const excludedLineIds = useTripStore((state) => state.excludedLineIds);
   const startTrip = useTripStore((state) => state.startTrip);
+  const setDepartAt = useTripStore((state) => state.setDepartAt);
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [endpoints, excludedLineIds]);
 
+  function clearTrip(): void {
+    startTrip({});
+    setDepartAt(null);
+  }
+
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Route')}>
-        {selectedOption && <ShareRouteButton route={selectedOption.route} />}
+        {selectedOption && <ShareRouteButton route={selectedOption.route} warnings={warnings} />}
         {(endpoints.origin !== null || endpoints.destination !== null) && (
           <IconButton
             icon="close"
             label={t('route.clear')}
             background="surface"
-            onPress={() => startTrip({})}
+            onPress={clearTrip}
           />
         )}
       </TabHeader>

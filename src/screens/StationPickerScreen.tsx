@@ -17,7 +17,8 @@ export function StationPickerScreen({
 }: RootScreenProps<'StationPicker'>): ReactNode {
   const { purpose } = route.params;
   const { t } = useTranslation();
-  const updateEndpoints = useTripStore((state) => state.updateEndpoints);
+  const endpoints = useTripStore((state) => state.endpoints);
+  const startTrip = useTripStore((state) => state.startTrip);
   const showOnMap = useShowOnMap();
   const [query, setQuery] = useState('');
 
@@ -26,11 +27,11 @@ export function StationPickerScreen({
       if (purpose === 'map') {
         showOnMap({ kind: 'station', stationId });
       } else {
-        updateEndpoints({ [purpose]: stationId });
+        startTrip({ ...endpoints, [purpose]: stationId });
         navigation.goBack();
       }
     },
-    [navigation, purpose, showOnMap, updateEndpoints],
+    [endpoints, navigation, purpose, showOnMap, startTrip],
   );
 
   return (

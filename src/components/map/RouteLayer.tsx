@@ -13,7 +13,8 @@ import { RoutePanel } from './RoutePanel';
 /** Shows the selected route with its summary. The trip is planned only while this is mounted. */
 export function RouteLayer({ scene, camera }: MapLayerProps): ReactNode {
   const target = useMapStore((state) => state.target);
-  const route = useTripPlan().selectedOption?.route ?? null;
+  const { selectedOption, warnings } = useTripPlan();
+  const route = selectedOption?.route ?? null;
   const drawing = useMemo(
     () => route && createRouteDrawing(scene.geometry, route),
     [route, scene.geometry],
@@ -31,7 +32,7 @@ export function RouteLayer({ scene, camera }: MapLayerProps): ReactNode {
     <>
       {drawing && <RouteOverlay scene={scene} camera={camera} drawing={drawing} />}
       <MapFooter scene={scene} camera={camera}>
-        <RoutePanel route={route} />
+        <RoutePanel route={route} warnings={warnings} />
       </MapFooter>
     </>
   );

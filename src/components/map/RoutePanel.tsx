@@ -13,8 +13,13 @@ import { describeRoute } from '@/services/itinerary/describeRoute';
 import { MapPanel } from './MapPanel';
 import { MapText } from './MapText';
 
+interface RoutePanelProps {
+  route: RouteResult | null;
+  warnings: string[];
+}
+
 /** Summarises the drawn route and opens the Route tab, which explains a `route` that is null. */
-export function RoutePanel({ route }: { route: RouteResult | null }): ReactNode {
+export function RoutePanel({ route, warnings }: RoutePanelProps): ReactNode {
   const { t } = useTranslation();
   const network = useNetwork();
   const openTab = useOpenTab();
@@ -33,8 +38,9 @@ export function RoutePanel({ route }: { route: RouteResult | null }): ReactNode 
     );
   }
   const { duration, arrival, transfers } = describeRoute(network, route, t);
+  const label = [t('map.routeDetails', { duration, arrival, transfers }), ...warnings].join('. ');
   return (
-    <MapPanel label={t('map.routeDetails', { duration, arrival, transfers })} {...actionProps}>
+    <MapPanel label={label} {...actionProps}>
       <View style={styles.headline}>
         <MapText variant="heading">{duration}</MapText>
         <MapText variant="label" colour="textSecondary">
@@ -42,6 +48,11 @@ export function RoutePanel({ route }: { route: RouteResult | null }): ReactNode 
         </MapText>
       </View>
       <RouteLineSequence route={route} />
+      {warnings.map((warning) => (
+        <MapText key={warning} variant="caption" colour="warning">
+          {warning}
+        </MapText>
+      ))}
     </MapPanel>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
@@ -6,8 +7,10 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { LineBadgeList } from '@/components/common/LineBadgeList';
+import { IconLabel } from '@/components/station/IconLabel';
 import { SPACING } from '@/constants/theme';
 import { useDescribeStation } from '@/hooks/useDescribeStation';
+import { useGetStationStatus } from '@/hooks/useGetStationStatus';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOpenStationDetail } from '@/hooks/useOpenStationDetail';
@@ -17,16 +20,24 @@ import { formatDistance } from '@/utils/format';
 
 import { NearbyStationActions } from './NearbyStationActions';
 
-export function NearbyStationCard({ station, distanceMetres }: NearbyStation): ReactNode {
+// A card that survives a change of filters skips its render.
+export const NearbyStationCard = memo(function NearbyStationCard({
+  station,
+  distanceMetres,
+}: NearbyStation): ReactNode {
+  const { t } = useTranslation();
   const openStationDetail = useOpenStationDetail();
   const describeStation = useDescribeStation();
   const isLargeText = useIsLargeText();
   const distance = formatDistance(distanceMetres, useLanguage());
+  const getStationStatus = useGetStationStatus();
+  const status = getStationStatus(station.id);
+  const closure = status === 'open' ? null : t(`nearby.stationStatus.${status}`);
   return (
     <Card>
       <AppPressable
         testID="nearby-station"
-        aria-label={describeStation(station, [distance])}
+        aria-label={describeStation(station, closure ? [closure, distance] : [distance])}
         style={[styles.summary, !isLargeText && styles.summaryRow]}
         onPress={() => openStationDetail(station.id)}
       >
@@ -36,6 +47,7 @@ export function NearbyStationCard({ station, distanceMetres }: NearbyStation): R
             <LineBadgeList lineIds={station.lineIds} />
             {isStepFree(station) && <Icon name="wheelchair" colour="textSecondary" />}
           </View>
+          {closure && <IconLabel icon="construct-outline" colour="warning" label={closure} />}
         </View>
         <View style={styles.inlineGroup}>
           <AppText variant="bodyStrong">{distance}</AppText>
@@ -45,7 +57,7 @@ export function NearbyStationCard({ station, distanceMetres }: NearbyStation): R
       <NearbyStationActions station={station} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
 import { useNetwork } from '@/contexts/networkContext';
-import { useDescribeBothClocks } from '@/hooks/useDescribeBothClocks';
+import { useLatestDepartureText } from '@/hooks/useLatestDepartureText';
 import type { FoundTrip, TripOption } from '@/models/trip';
-import { getLine } from '@/services/network/networkQueries';
-import { getZonedDateTime } from '@/services/schedule/zonedTime';
+import { describeLastTrainRisk } from '@/services/itinerary/describeWarnings';
 
 interface LastTrainNoticeProps {
   trip: FoundTrip;
@@ -17,23 +16,12 @@ interface LastTrainNoticeProps {
 export function LastTrainNotice({ trip, option }: LastTrainNoticeProps): ReactNode {
   const { t } = useTranslation();
   const network = useNetwork();
-  const describeBothClocks = useDescribeBothClocks();
-  const { latestDepartureAt } = trip;
-  const latestDeparture =
-    latestDepartureAt &&
-    t('route.lastTrain.latestDeparture', {
-      time:
-        describeBothClocks(latestDepartureAt) ??
-        getZonedDateTime(latestDepartureAt, network.meta.timeZone).time,
-    });
+  const latestDeparture = useLatestDepartureText(trip, option);
 
   if (option.lastTrainWarnings.length === 0) {
     return latestDeparture && <Banner tone="accent" icon="moon" message={latestDeparture} />;
   }
 
-  const lineNames = option.lastTrainWarnings.map(
-    ({ lineId }) => getLine(network, lineId).shortName,
-  );
   const hasConnectingOption = trip.options.some(
     (other) => other.lastTrainWarnings.length === 0 && other.unconfirmedClosures.length === 0,
   );
@@ -41,7 +29,7 @@ export function LastTrainNotice({ trip, option }: LastTrainNoticeProps): ReactNo
     <Banner
       tone="warning"
       icon="warning"
-      title={t('route.lastTrain.atRisk', { count: lineNames.length, lines: lineNames.join(', ') })}
+      title={describeLastTrainRisk(network, option.lastTrainWarnings, t)}
       message={
         hasConnectingOption
           ? t('route.lastTrain.useConnection')

@@ -20,7 +20,9 @@ export function NoRouteView({ blockingClosures }: { blockingClosures: Closure[] 
     if (hasExcludedLines) {
       return t('route.noRoute.excludedLines');
     }
-    return stepFree ? t('route.noRoute.stepFree') : t('route.noRoute.message');
+    return stepFree && blockingClosures.length === 0
+      ? t('route.noRoute.stepFree')
+      : t('route.noRoute.message');
   }
 
   return (

@@ -24,11 +24,18 @@ export function RouteAlternatives({ options, selectedOption }: RouteAlternatives
   const styles = useStyles();
   const network = useNetwork();
   const selectOption = useTripStore((state) => state.selectOption);
+
+  function getTitle({ kind, unconfirmedClosures }: TripOption): string {
+    const title = t(`route.options.${kind}`);
+    const needsCondition = kind !== 'if_reopened' && unconfirmedClosures.length > 0;
+    return needsCondition ? t('route.options.conditional', { title }) : title;
+  }
+
   return (
     <View role="radiogroup" aria-label={t('route.options.label')} style={styles.row}>
       {options.map((option) => {
         const isSelected = option === selectedOption;
-        const title = t(`route.options.${option.kind}`);
+        const title = getTitle(option);
         const { duration, transfers } = describeRoute(network, option.route, t);
         return (
           <AppPressable

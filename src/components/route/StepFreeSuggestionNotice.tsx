@@ -21,6 +21,9 @@ export function StepFreeSuggestionNotice({
   const network = useNetwork();
   const updateEndpoints = useTripStore((state) => state.updateEndpoints);
   const { endpoint, stationId, suggestedStationId, distanceMetres } = suggestion;
+  const isOtherEndpoint = useTripStore((state) =>
+    Object.values(state.endpoints).includes(suggestedStationId),
+  );
   const suggestedName = getStation(network, suggestedStationId).name;
   return (
     <Banner
@@ -32,11 +35,13 @@ export function StepFreeSuggestionNotice({
         distance: formatDistance(distanceMetres, language),
       })}
     >
-      <Button
-        variant="filled"
-        label={t(`route.stepFree.useStation.${endpoint}`, { station: suggestedName })}
-        onPress={() => updateEndpoints({ [endpoint]: suggestedStationId })}
-      />
+      {!isOtherEndpoint && (
+        <Button
+          variant="filled"
+          label={t(`route.stepFree.useStation.${endpoint}`, { station: suggestedName })}
+          onPress={() => updateEndpoints({ [endpoint]: suggestedStationId })}
+        />
+      )}
     </Banner>
   );
 }

@@ -1,6 +1,7 @@
 export const nearby = {
   refresh: 'Update my location',
   locating: 'Finding your location…',
+  stationStatus: { closed: 'Closed', unconfirmed: 'May be closed for works' },
   stationAction: '{{action}}: {{name}}',
   noMapApp: 'No map app available',
   denied: {

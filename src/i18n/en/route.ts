@@ -52,6 +52,7 @@ export const route = {
     fewest_transfers: 'Fewest transfers',
     if_reopened: 'If reopened',
     last_connection: 'Still connects',
+    conditional: '{{title}}, if reopened',
   },
   leg: {
     towards: 'Towards {{station}}',
@@ -72,19 +73,25 @@ export const route = {
     opensAt: 'It opens at {{time}}.',
     opensOn: 'It opens on {{date}} at {{time}}.',
     special: 'Opens at {{open}}; last trains at {{close}}.',
-    specialUnconfirmed: 'Usually opens at {{open}}, with last trains at {{close}}.',
+    specialUnconfirmed: 'Expected to open at {{open}}, with last trains at {{close}}.',
   },
   lastTrain: {
     atRisk_one: 'You may miss the last train on line {{lines}}',
     atRisk_other: 'You may miss the last train on lines {{lines}}',
-    latestDeparture: 'Latest departure for this trip: {{time}}.',
     useConnection: 'Another route still connects.',
     leaveEarlier: 'Leave earlier to complete this trip.',
+  },
+  latestDeparture: {
+    upcoming: 'Latest departure for this trip: {{time}}.',
+    passed: 'The latest departure for this trip was {{time}}.',
+    otherRoute_one: 'It takes another route, on line {{lines}}.',
+    otherRoute_other: 'It takes another route, on lines {{lines}}.',
+    ifReopened: 'This assumes that the works have ended.',
   },
   closures: { unconfirmed: 'Only if the works have ended', avoided: 'Why this detour' },
   stepFree: {
     notStepFree: '{{station}} is not step-free',
-    nearest: 'The nearest step-free station is {{station}}, {{distance}} away.',
+    nearest: 'The nearest step-free station for this trip is {{station}}, {{distance}} away.',
     useStation: { origin: 'Start from {{station}}', destination: 'Finish at {{station}}' },
     unconfirmedLifts:
       'Not every lift at {{station}} is confirmed. Check your platform before you travel.',

@@ -11,7 +11,7 @@ export const common: typeof english = {
   line: 'Línea {{name}}',
   lines_one: 'Línea {{names}}',
   lines_other: 'Líneas {{names}}',
-  stepFree: 'Sin escalones',
+  stepFree: 'Accesible',
   saveFailed: 'No se ha podido guardar el cambio. Comprueba que queda espacio en el móvil.',
   tabs: { Map: 'Plano', Route: 'Ruta', Nearby: 'Cerca', Search: 'Buscar', Info: 'Info' },
   actions: {

@@ -3,6 +3,7 @@ import type { nearby as english } from '@/i18n/en/nearby';
 export const nearby: typeof english = {
   refresh: 'Actualizar mi ubicación',
   locating: 'Buscando tu ubicación…',
+  stationStatus: { closed: 'Cerrada', unconfirmed: 'Puede estar cerrada por obras' },
   stationAction: '{{action}}: {{name}}',
   noMapApp: 'No hay ninguna aplicación de mapas disponible',
   denied: {

@@ -20,7 +20,7 @@ export const station: typeof english = {
   },
   toiletsInInterchange: 'Aseos en el intercambiador',
   features: {
-    step_free: 'Sin escalones',
+    step_free: 'Accesible',
     lift: 'Ascensor',
     escalator: 'Escalera mecánica',
     moving_walkway: 'Pasillo rodante',
@@ -43,7 +43,7 @@ export const station: typeof english = {
     book_exchange: 'Intercambio de libros',
     historic_site: 'Espacio histórico',
   },
-  accessKinds: { street: 'Boca de calle', lift: 'Ascensor', escalator: 'Escalera mecánica' },
+  accessKinds: { street: 'Boca de metro', lift: 'Ascensor', escalator: 'Escalera mecánica' },
   connectionModes: { airport: 'Aeropuerto', rail: 'Trenes', bus: 'Autobuses', coach: 'Autocares' },
   closure: {
     titles: {

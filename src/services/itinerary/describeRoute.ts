@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 
+import type { Language } from '@/models/language';
 import type { MetroNetwork } from '@/models/network';
 import type { RouteResult } from '@/models/route';
 import { getStation } from '@/services/network/networkQueries';
 import { getDurationMinutes, getRouteSteps, getTransferCount } from '@/services/routing/routeSteps';
-import { formatDuration } from '@/utils/format';
+import { getZonedDateTime } from '@/services/schedule/zonedTime';
+import { formatDate, formatDuration } from '@/utils/format';
 
 import { describeRide, describeWalk, getOffsetClockTime } from './describeSteps';
 
@@ -37,7 +39,9 @@ export function formatRouteMessage(
   network: MetroNetwork,
   route: RouteResult,
   t: TFunction,
+  language: Language,
 ): string {
+  const { date } = getZonedDateTime(route.departAt, network.meta.timeZone);
   const { duration, arrival, transfers } = describeRoute(network, route, t);
   const stepLines = getRouteSteps(route).map((step) => {
     const { startTime, description } =
@@ -48,7 +52,7 @@ export function formatRouteMessage(
   });
   return [
     `${getStation(network, route.originId).name} → ${getStation(network, route.destinationId).name}`,
-    `${duration} · ${transfers} · ${arrival}`,
+    `${formatDate(date, language, 'weekday')} · ${duration} · ${transfers} · ${arrival}`,
     '',
     ...stepLines,
   ].join('\n');

@@ -58,14 +58,23 @@ export function findNearbyStations(
   return { stations: selectNearest(matches, MAX_RESULT_COUNT), isOutOfRange };
 }
 
+/** Returns the `count` nearest eligible stations at any distance, in ascending order of distance. */
+export function findNearestStations(
+  network: MetroNetwork,
+  position: Coordinates,
+  isEligible: (station: Station) => boolean,
+  count: number,
+): NearbyStation[] {
+  return selectNearest(measureDistances(network.stations.filter(isEligible), position), count);
+}
+
 /** Returns the nearest eligible station at any distance, or null when none is eligible. */
 export function findNearestStation(
   network: MetroNetwork,
   position: Coordinates,
-  isEligible: (station: Station) => boolean = () => true,
+  isEligible: (station: Station) => boolean,
 ): NearbyStation | null {
-  const entries = measureDistances(network.stations.filter(isEligible), position);
-  return selectNearest(entries, 1)[0] ?? null;
+  return findNearestStations(network, position, isEligible, 1)[0] ?? null;
 }
 
 export function hasFeatures(station: Station, features: readonly StationFeature[]): boolean {

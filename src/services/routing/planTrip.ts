@@ -63,6 +63,7 @@ export function planTrip(network: MetroNetwork, query: TripQuery): TripPlan {
     avoidedClosures: findLimitingClosures(network, defaultSearch, defaultRoute.totalSeconds),
     nextOpeningAt: openingStatus.isOpen ? null : openingStatus.opensAt,
     specialHours: openingStatus.specialHours,
-    latestDepartureAt: findLatestDeparture(network, defaultSearch),
+    latestDeparture:
+      defaultRoute.legs.length > 0 ? findLatestDeparture(network, defaultSearch) : null,
   };
 }

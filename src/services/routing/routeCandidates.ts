@@ -10,7 +10,7 @@ import {
 import { findRoute } from './findRoute';
 import { getLastTrainWarnings } from './lastTrains';
 import type { RouteSearch } from './routeSearch';
-import { getDurationMinutes, getTransferCount } from './routeSteps';
+import { getDurationMinutes, getTransferCount, haveSameLegs } from './routeSteps';
 
 /** A route to offer, with the search that found it. */
 export interface RouteCandidate {
@@ -86,10 +86,7 @@ function findLastConnection(
 }
 
 function isDuplicate(first: RouteCandidate, second: RouteCandidate): boolean {
-  return (
-    first.kind === second.kind ||
-    JSON.stringify(first.route.legs) === JSON.stringify(second.route.legs)
-  );
+  return first.kind === second.kind || haveSameLegs(first.route, second.route);
 }
 
 /** Returns `defaultCandidate`, then the distinct routes that improve on it, at most one per kind. */

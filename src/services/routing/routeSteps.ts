@@ -41,6 +41,10 @@ export function getRideSteps(route: RouteResult): RideStep[] {
   return getRouteSteps(route).filter((step) => step.kind === 'ride');
 }
 
+export function haveSameLegs(first: RouteResult, second: RouteResult): boolean {
+  return JSON.stringify(first.legs) === JSON.stringify(second.legs);
+}
+
 /** Counts changes of train. A corridor walk at the start or at the end of a route is not one. */
 export function getTransferCount(route: RouteResult): number {
   return Math.max(0, route.legs.length - 1);

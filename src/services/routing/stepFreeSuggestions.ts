@@ -1,15 +1,19 @@
 import type { MetroNetwork } from '@/models/network';
 import type { Station } from '@/models/station';
 import type { EndpointKind, StepFreeSuggestion } from '@/models/trip';
+import { findNearestStations, type NearbyStation } from '@/services/nearby/nearbyStations';
 import { getStation, isStepFree } from '@/services/network/networkQueries';
-import { getDistanceMetres } from '@/utils/haversine';
 
+import { findRoute } from './findRoute';
 import { createPathRules } from './pathRules';
 import { getRouteGraph, getStationNodes } from './routeGraph';
 import type { RouteSearch } from './routeSearch';
-import type { PathRules } from './shortestPath';
 
-function hasService(network: MetroNetwork, rules: PathRules, station: Station): boolean {
+/** Bounds the route searches for a trip that no replacement makes possible. */
+const MAX_CANDIDATE_COUNT = 8;
+
+function hasService(network: MetroNetwork, search: RouteSearch, station: Station): boolean {
+  const rules = createPathRules(network, search);
   return (
     rules.canUseStation(station, 0) &&
     getStationNodes(getRouteGraph(network), station.id).some(({ rides }) =>
@@ -30,32 +34,41 @@ export function getInaccessibleEndpoints(
   return endpoints.filter(([, station]) => !isStepFree(station));
 }
 
-/**
- * Suggests, for each endpoint that is not step-free, the nearest step-free station with trains at
- * the departure. A suggestion is never the other endpoint, nor the suggestion for it.
- */
+/** Returns the nearest step-free station that gives a route, or else the nearest that has trains. */
+function findReplacement(
+  network: MetroNetwork,
+  search: RouteSearch,
+  endpoint: EndpointKind,
+  station: Station,
+): NearbyStation | undefined {
+  const replaceEndpoint = ({ station: { id } }: NearbyStation): RouteSearch =>
+    endpoint === 'origin' ? { ...search, originId: id } : { ...search, destinationId: id };
+  const isTripPossible = (candidateSearch: RouteSearch): boolean =>
+    candidateSearch.originId === candidateSearch.destinationId ||
+    findRoute(network, candidateSearch) !== null;
+
+  const candidates = findNearestStations(network, station, isStepFree, MAX_CANDIDATE_COUNT).filter(
+    (candidate) => hasService(network, replaceEndpoint(candidate), candidate.station),
+  );
+  return (
+    candidates.find((candidate) => isTripPossible(replaceEndpoint(candidate))) ?? candidates[0]
+  );
+}
+
+/** Suggests a replacement for each endpoint that is not step-free, where one exists. */
 export function getStepFreeSuggestions(
   network: MetroNetwork,
   search: RouteSearch,
 ): StepFreeSuggestion[] {
-  const rules = createPathRules(network, search);
-  const usedStationIds = new Set([search.originId, search.destinationId]);
-  const suggestions: StepFreeSuggestion[] = [];
-  for (const [endpoint, station] of getInaccessibleEndpoints(network, search)) {
-    const nearest = network.stations
-      .filter((candidate) => isStepFree(candidate) && !usedStationIds.has(candidate.id))
-      .map((candidate) => ({ candidate, distanceMetres: getDistanceMetres(station, candidate) }))
-      .sort((first, second) => first.distanceMetres - second.distanceMetres)
-      .find(({ candidate }) => hasService(network, rules, candidate));
-    if (nearest) {
-      usedStationIds.add(nearest.candidate.id);
-      suggestions.push({
-        endpoint,
-        stationId: station.id,
-        suggestedStationId: nearest.candidate.id,
-        distanceMetres: nearest.distanceMetres,
-      });
-    }
-  }
-  return suggestions;
+  return getInaccessibleEndpoints(network, search).flatMap(([endpoint, station]) => {
+    const replacement = findReplacement(network, search, endpoint, station);
+    return replacement
+      ? {
+          endpoint,
+          stationId: station.id,
+          suggestedStationId: replacement.station.id,
+          distanceMetres: replacement.distanceMetres,
+        }
+      : [];
+  });
 }

@@ -82,6 +82,27 @@ test('the summary returns to the Route tab', async () => {
   expect(screen.getByTestId('route-summary')).toBeOnTheScreen();
 });
 
+test('the summary warns about a last train', async () => {
+  await renderMap({ now: '2027-01-13T01:15+01:00' });
+  await planRoute('Sol', 'Aeropuerto T4');
+
+  await pressMapButton('Show on map');
+
+  expect(screen.getByTestId('map-panel')).toHaveTextContent(/You may miss the last train/);
+});
+
+test('the route stays drawn after a swap', async () => {
+  await renderMap();
+  await planRoute('Tribunal', 'Retiro');
+  await pressMapButton('Show on map');
+  await openTab('Route');
+
+  await pressMapButton('Swap origin and destination');
+  await openTab('Map');
+
+  expect(getDrawnPaths().map((path) => path.lineId)).toEqual(['2', '1']);
+});
+
 test('the summary clears the route', async () => {
   await showLongRoute();
 

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createFakeUrlOpener } from '../../fakes/fakeUrlOpener';
-import { BILBAO, getNearbyNames, getNearbyRows, renderNearbyTab } from '../../support/nearbyList';
+import {
+  BERNABEU,
+  BILBAO,
+  getNearbyNames,
+  getNearbyRows,
+  renderNearbyTab,
+} from '../../support/nearbyList';
 import { pressButton, pressControl } from '../../support/userActions';
 
 const TOLEDO = { lat: 39.8628, lon: -4.0273, accuracyMetres: 15 };
@@ -100,4 +106,18 @@ test('On map opens the map with a pin', async () => {
 
   expect(screen.getByRole('button', { name: 'Clear pin' })).toBeOnTheScreen();
   expect(screen.getByText('Callao')).toBeOnTheScreen();
+});
+
+test('marks a station that is closed', async () => {
+  await renderNearbyTab({ now: '2027-12-31T20:00+01:00' });
+
+  expect(screen.getByRole('button', { name: /^Sol,.*, Closed,/ })).toBeOnTheScreen();
+});
+
+test('marks a station whose reopening is unconfirmed', async () => {
+  await renderNearbyTab({ position: BERNABEU });
+
+  expect(screen.getByRole('button', { name: /May be closed for works/ })).toHaveAccessibleName(
+    /^Santiago Bernabéu/,
+  );
 });

@@ -90,6 +90,16 @@ describe('excluded lines', () => {
     expect(screen.getByText('No route found')).toBeOnTheScreen();
   });
 
+  test('another trip may use the line again', async () => {
+    await renderApp();
+    await planRoute('Sol', 'Tribunal');
+    await pressButton('Avoid line 1');
+
+    await planRoute('Atocha', 'Valdecarros');
+
+    expect(screen.getByText('Towards Valdecarros')).toBeOnTheScreen();
+  });
+
   test('pressing the chip allows the line again', async () => {
     await renderApp();
     await planRoute('Sol', 'Valdecarros');
@@ -109,6 +119,23 @@ describe('closures', () => {
 
     expect(screen.getByText('Only if the works have ended')).toBeOnTheScreen();
     expect(screen.getByText(/S10/)).toBeOnTheScreen();
+  });
+
+  test('every alternative through unconfirmed works says so', async () => {
+    await renderApp({ now: '2027-01-12T23:30+01:00' });
+
+    await planRoute("O'Donnell", 'Lavapiés');
+
+    expect(screen.getByRole('radio', { name: /^Fewest transfers, if reopened/ })).toBeOnTheScreen();
+  });
+
+  test('a closed station is not reported as a lack of step-free access', async () => {
+    await renderApp({ now: '2027-12-31T19:00+01:00' });
+    await planRoute('Tribunal', 'Sol');
+
+    await pressControl('checkbox', 'Step-free');
+
+    expect(screen.getByText('Try another station or departure time.')).toBeOnTheScreen();
   });
 
   test('"No route found" names the closure that causes it', async () => {

@@ -81,7 +81,7 @@ test('a late trip warns about the line at risk and gives the latest departure', 
   await planRoute('Sol', 'Aeropuerto T4');
 
   expect(screen.getByText(/^You may miss the last train on lines? .*8$/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Latest departure for this trip: 0[01]:\d\d/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The latest departure for this trip was 0[01]:\d\d/)).toBeOnTheScreen();
 });
 
 test('a late trip that makes its last train has no warning', async () => {
@@ -98,4 +98,44 @@ test('after the early closing on Christmas Eve, the banner gives the late openin
   await planRoute('Sol', 'Tribunal');
 
   expect(screen.getByText(/^It opens on Sat,? 25 Dec at 08:00/)).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    'names its route when that is not the one shown',
+    '22:30',
+    'Oporto',
+    'Legazpi',
+    /another route, on lines 5, 3/,
+  ],
+  [
+    'names the closure that limits it',
+    '22:30',
+    'Moncloa',
+    'Usera',
+    /22:\d\d\. Line 6 closes at 23:00/,
+  ],
+  [
+    'says when it relies on a reopening',
+    '22:45',
+    'Moncloa',
+    'Usera',
+    /assumes that the works have ended/,
+  ],
+])('the latest departure %s', async (_name, time, origin, destination, expectedText) => {
+  await renderApp({ now: `2027-01-12T${time}+01:00` });
+
+  await planRoute(origin, destination);
+
+  expect(screen.getByText(/^Latest departure/)).toHaveTextContent(expectedText);
+});
+
+test('clearing the route resets an edited departure', async () => {
+  await renderApp();
+  await planRoute('Sol', 'Tribunal');
+  await setDeparture('2027-01-11T23:30+01:00');
+
+  await pressButton('Clear route');
+
+  expect(screen.getByRole('button', { name: 'Departure: Leave now' })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderApp } from '../../support/renderApp';
 import { getTimelineStationNames, planRoute } from '../../support/routeActions';
@@ -68,12 +69,35 @@ test('sharing passes the endpoints, the arrival and every step as text', async (
 
   expect(services.shareText.mock.calls[0][0].split('\n')).toEqual([
     'Tribunal → Retiro',
-    expect.stringMatching(/^\d+ min · 1 transfer · Arrive 08:\d\d$/),
+    expect.stringMatching(/^Tue,? 12 Jan · \d+ min · 1 transfer · Arrive 08:\d\d$/),
     '',
     expect.stringContaining('At Tribunal, take line 1'),
     expect.stringContaining('Change lines'),
     expect.stringContaining('At Sol, take line 2'),
   ]);
+});
+
+test.each([
+  ['2027-01-13T01:15+01:00', 'Aeropuerto T4', 'You may miss the last train'],
+  ['2027-01-13T03:00+01:00', 'Tribunal', 'The metro is closed at this time'],
+  ['2027-01-12T08:00+01:00', 'Santiago Bernabéu', 'Only if the works have ended'],
+])('a route shared at %s to %s warns "%s"', async (now, destination, expectedWarning) => {
+  const { services } = await renderApp({ now });
+  await planRoute('Sol', destination);
+
+  await pressButton('Share route');
+
+  expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining(expectedWarning));
+});
+
+test('a new route is announced to screen readers', async () => {
+  await renderApp();
+
+  await planRoute('Embajadores', 'Acacias');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^\d+ min, Walk only$/),
+  );
 });
 
 test('an airport trip itemises the supplement and mentions the card', async () => {

@@ -105,17 +105,18 @@ describe('at any departure instant', () => {
   });
 
   test('the next opening is after the departure and replaces the last-train advice', () => {
-    assertForRandomTrips(anyInstants, ({ options, nextOpeningAt, latestDepartureAt }) => {
+    assertForRandomTrips(anyInstants, ({ options, nextOpeningAt, latestDeparture }) => {
       if (nextOpeningAt) {
         expect(nextOpeningAt - options[0].route.departAt).toBeGreaterThan(0);
-        expect([latestDepartureAt, options[0].lastTrainWarnings]).toEqual([null, []]);
+        expect([latestDeparture, options[0].lastTrainWarnings]).toEqual([null, []]);
       }
     });
   });
 });
 
 test('the latest departure completes the trip, and one minute later does not', () => {
-  assertForRandomTrips(lateInstants, ({ options: [defaultOption], latestDepartureAt }, planAt) => {
+  assertForRandomTrips(lateInstants, ({ options: [defaultOption], latestDeparture }, planAt) => {
+    fc.pre(defaultOption.route.legs.length > 0);
     const completesTrip = ({ options, nextOpeningAt }) =>
       nextOpeningAt === null &&
       options.some(
@@ -126,7 +127,7 @@ test('the latest departure completes the trip, and one minute later does not', (
           ),
       );
 
-    expect(completesTrip(planAt(latestDepartureAt))).toBe(true);
-    expect(completesTrip(planAt(addSeconds(latestDepartureAt, 60)))).toBe(false);
+    expect(completesTrip(planAt(latestDeparture.route.departAt))).toBe(true);
+    expect(completesTrip(planAt(addSeconds(latestDeparture.route.departAt, 60)))).toBe(false);
   });
 });

@@ -120,9 +120,11 @@ describe('leaving Sol at 01:15', () => {
   });
 
   test('is after the latest departure to the airport', () => {
-    const { latestDepartureAt } = queryTrip(network, 'sol', 'aeropuerto-t4', { departure });
+    const { latestDeparture } = queryTrip(network, 'sol', 'aeropuerto-t4', { departure });
 
-    expect(latestDepartureAt.getTime()).toBeLessThan(parseMadridTime(departure).getTime());
+    expect(latestDeparture.route.departAt.getTime()).toBeLessThan(
+      parseMadridTime(departure).getTime(),
+    );
   });
 
   test('reaches Valdecarros without a warning', () => {
@@ -164,4 +166,26 @@ test.each([
   expect(queryTrip(network, originId, destinationId).options[0].fare.totalCents).toBe(
     expectedCents,
   );
+});
+
+test('a walk has no latest departure', () => {
+  const plan = queryTrip(network, 'embajadores', 'acacias', { departure: '2027-01-12T23:00' });
+
+  expect(plan.latestDeparture).toBeNull();
+});
+
+describe('a step-free suggestion', () => {
+  test('may be a station with unconfirmed lifts', () => {
+    const { suggestions } = queryTrip(network, 'cartagena', 'sol', { stepFree: true });
+
+    expect(suggestions[0].suggestedStationId).toBe('avenida-de-america');
+  });
+
+  test('is not a station that closes before the rider arrives', () => {
+    const options = { stepFree: true, departure: '2027-01-12T22:50' };
+
+    const { suggestions } = queryTrip(network, 'sol', 'carabanchel', options);
+
+    expect(suggestions[0].suggestedStationId).toBe('eugenia-de-montijo');
+  });
 });

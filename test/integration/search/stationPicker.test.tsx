@@ -2,10 +2,11 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeLocationProvider } from '../../fakes/fakeLocationProvider';
 import { createStorageWithFavourites } from '../../fixtures/storedFavourites';
+import { BERNABEU } from '../../support/nearbyList';
 import { renderApp } from '../../support/renderApp';
 import { planRoute } from '../../support/routeActions';
 import { getRowNames, typeQuery } from '../../support/searchActions';
-import { openTab, pressButton } from '../../support/userActions';
+import { openTab, pressButton, pressControl } from '../../support/userActions';
 
 const getField = (kind) => screen.getByTestId(`${kind}-field`);
 
@@ -77,6 +78,26 @@ describe('"Nearest station"', () => {
     await pressButton(/^Nearest station/);
 
     expect(getField('origin')).toHaveAccessibleName(/Sol/);
+  });
+
+  test('skips a station that may be closed', async () => {
+    await renderPicker('origin', { location: createFakeLocationProvider({ position: BERNABEU }) });
+
+    await pressButton(/^Nearest station/);
+
+    expect(getField('origin')).toHaveAccessibleName(/Cuzco/);
+  });
+
+  test('is step-free when that option is on', async () => {
+    const atAcacias = { lat: 40.40387, lon: -3.70664, accuracyMetres: 15 };
+    await renderApp({ location: createFakeLocationProvider({ position: atAcacias }) });
+    await openTab('Route');
+    await pressControl('checkbox', 'Step-free');
+    await fireEventAsync.press(getField('origin'));
+
+    await pressButton(/^Nearest station/);
+
+    expect(getField('origin')).toHaveAccessibleName(/Embajadores/);
   });
 
   test('warns that an approximate position may give the wrong station', async () => {

@@ -98,7 +98,7 @@ describe('findNearestStation', () => {
   test('returns the nearest station with its distance', () => {
     const station = network.stationsById.get('s400');
 
-    expect(findNearestStation(network, ORIGIN)).toEqual({
+    expect(findNearestStation(network, ORIGIN, () => true)).toEqual({
       station,
       distanceMetres: getDistanceMetres(ORIGIN, station),
     });

@@ -62,7 +62,7 @@ describe('warnings', () => {
   test('a departure after closing gets the next opening instead', () => {
     expect(queryTrip(network, 'a', 'c', { departure: '2027-01-13T01:31' })).toMatchObject({
       nextOpeningAt: parseMadridTime('2027-01-13T06:00'),
-      latestDepartureAt: null,
+      latestDeparture: null,
       options: [{ lastTrainWarnings: [] }],
     });
   });
@@ -100,14 +100,14 @@ describe('a slower route that still connects', () => {
       departure: '2027-01-12T23:00',
     });
 
-    expect(getMadridClockTime(plan.latestDepartureAt)).toBe('01:30');
+    expect(getMadridClockTime(plan.latestDeparture.route.departAt)).toBe('01:30');
   });
 });
 
 describe('the latest departure', () => {
   test('is not reported before 22:00', () => {
     expect(
-      queryTrip(network, 'a', 'c', { departure: '2027-01-12T21:59' }).latestDepartureAt,
+      queryTrip(network, 'a', 'c', { departure: '2027-01-12T21:59' }).latestDeparture,
     ).toBeNull();
   });
 
@@ -116,7 +116,7 @@ describe('the latest departure', () => {
     ['at that minute', '2027-01-13T01:27'],
     ['after it has passed', '2027-01-13T01:29'],
   ])('is reported %s', (_name, departure) => {
-    expect(queryTrip(network, 'a', 'c', { departure }).latestDepartureAt).toEqual(
+    expect(queryTrip(network, 'a', 'c', { departure }).latestDeparture.route.departAt).toEqual(
       parseMadridTime('2027-01-13T01:27'),
     );
   });
@@ -124,7 +124,7 @@ describe('the latest departure', () => {
   test('is never after closing, although the last train calls later', () => {
     const plan = queryTrip(network, 'hub', 'b', { departure: '2027-01-12T23:00' });
 
-    expect(getMadridClockTime(plan.latestDepartureAt)).toBe('01:30');
+    expect(getMadridClockTime(plan.latestDeparture.route.departAt)).toBe('01:30');
   });
 
   test('follows an early closing', () => {
@@ -133,15 +133,21 @@ describe('the latest departure', () => {
 
     const plan = queryTrip(holidayNetwork, 'a', 'c', { departure: '2027-12-24T18:00' });
 
-    expect(getMadridClockTime(plan.latestDepartureAt)).toBe('21:27');
+    expect(getMadridClockTime(plan.latestDeparture.route.departAt)).toBe('21:27');
   });
 
-  test('completes the ride before an evening closure starts', () => {
+  describe('on a line with an evening closure', () => {
     const closures = [createClosure({ scope: 'line', lineId: '2', fromTime: '23:00' })];
     const worksNetwork = createTestNetwork({ lineLayouts: [LINE_1, LINE_2], closures });
+    const findLatestDeparture = () =>
+      queryTrip(worksNetwork, 'a', 'c', { departure: '2027-01-12T22:00' }).latestDeparture;
 
-    const plan = queryTrip(worksNetwork, 'a', 'c', { departure: '2027-01-12T22:00' });
+    test('completes the ride before the closure starts', () => {
+      expect(getMadridClockTime(findLatestDeparture().route.departAt)).toBe('22:43');
+    });
 
-    expect(getMadridClockTime(plan.latestDepartureAt)).toBe('22:43');
+    test('names the closure as its limit', () => {
+      expect(findLatestDeparture().limitingClosures).toEqual(closures);
+    });
   });
 });
