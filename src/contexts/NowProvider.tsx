@@ -7,16 +7,13 @@ import {
   useState,
 } from 'react';
 
+import { MS_PER_MINUTE } from '@/constants/timeUnits';
+import { truncateToMinute } from '@/services/schedule/truncateToMinute';
+
 import { useServices } from './servicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-
 const NowContext = createContext<Date | null>(null);
-
-function truncateToMinute(timestamp: number): number {
-  return timestamp - (timestamp % MILLISECONDS_PER_MINUTE);
-}
 
 /** Reads the clock at every minute boundary, and whenever the app returns to the foreground. */
 export function NowProvider({ children }: PropsWithChildren): ReactNode {
@@ -33,7 +30,7 @@ export function NowProvider({ children }: PropsWithChildren): ReactNode {
       const currentMinute = truncateToMinute(timestamp);
       setMinuteTimestamp(currentMinute);
       clearTimeout(timer);
-      timer = setTimeout(readClock, currentMinute + MILLISECONDS_PER_MINUTE - timestamp);
+      timer = setTimeout(readClock, currentMinute + MS_PER_MINUTE - timestamp);
     }
 
     readClock();

@@ -12,8 +12,8 @@ import { StationPickerScreen } from '@/screens/StationPickerScreen';
 import { StationSheetScreen } from '@/screens/StationSheetScreen';
 
 import { getNavigationTheme } from './navigationTheme';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { RootStackParamList } from './routes';
-import { renderScreenLayout } from './ScreenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();

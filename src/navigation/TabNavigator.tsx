@@ -12,8 +12,8 @@ import { NearbyScreen } from '@/screens/NearbyScreen';
 import { RouteScreen } from '@/screens/RouteScreen';
 import { SearchScreen } from '@/screens/SearchScreen';
 
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabName, TabParamList } from './routes';
-import { renderScreenLayout } from './ScreenLayout';
 
 const TAB_BAR_HEIGHT = 58;
 

@@ -1,8 +1,8 @@
+import { MINUTES_PER_HOUR } from '@/constants/timeUnits';
 import type { Language } from '@/models/language';
 import type { CalendarDate } from '@/models/schedule';
 
 const METRES_PER_KILOMETRE = 1000;
-const MINUTES_PER_HOUR = 60;
 export const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' };
 
 const DATE_STYLES = {

@@ -1,7 +1,7 @@
+import { MS_PER_MINUTE } from '@/constants/timeUnits';
 import type { LineId } from '@/models/identifiers';
 import { DIRECTIONS, type Segment } from '@/models/line';
 import { DAY_TYPES, type ClockTime, type Headway } from '@/models/schedule';
-import { MS_PER_MINUTE } from '@/services/schedule/timeUnits';
 
 import { mergeBands, type Band } from './headwayBands';
 import type { FeedOptions, Trip } from './readTrips';

@@ -1,5 +1,5 @@
-import { getServiceMinutes } from '@/services/schedule/serviceDay';
-import { MINUTES_PER_DAY, SECONDS_PER_MINUTE } from '@/services/schedule/timeUnits';
+import { MINUTES_PER_DAY, SECONDS_PER_MINUTE } from '@/constants/timeUnits';
+import { SERVICE_DAY_START_MINUTES } from '@/services/schedule/serviceDay';
 
 import { roundToStep } from '../../dataset/roundToStep';
 
@@ -9,8 +9,6 @@ export interface Band {
   end: number;
   minutes: number;
 }
-
-const SERVICE_DAY_START_MINUTES = getServiceMinutes('04:00');
 
 /** A timetable in whole minutes alternates 7 and 8 for a headway of 7.5. */
 const INTERVAL_TOLERANCE_MINUTES = 1;

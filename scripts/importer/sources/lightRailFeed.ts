@@ -1,4 +1,4 @@
-import { SECONDS_PER_MINUTE } from '@/services/schedule/timeUnits';
+import { SECONDS_PER_MINUTE } from '@/constants/timeUnits';
 
 import { buildFeedTables, type FeedTables } from '../gtfs/buildFeedTables';
 import { convertToServiceMinutes, deriveBands } from '../gtfs/headwayBands';

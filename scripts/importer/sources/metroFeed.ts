@@ -1,7 +1,7 @@
 import path from 'node:path';
 import * as v from 'valibot';
 
-import { SECONDS_PER_MINUTE } from '@/services/schedule/timeUnits';
+import { SECONDS_PER_MINUTE } from '@/constants/timeUnits';
 import { indexById } from '@/utils/collections';
 
 import { createReferenceCell, integerCell } from '../cellSchemas';

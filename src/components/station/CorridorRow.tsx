@@ -6,8 +6,8 @@ import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { LineBadgeList } from '@/components/common/LineBadgeList';
 import { ListRow } from '@/components/common/ListRow';
+import { SECONDS_PER_MINUTE } from '@/constants/timeUnits';
 import { useDescribeLines } from '@/hooks/useDescribeLines';
-import { SECONDS_PER_MINUTE } from '@/services/schedule/timeUnits';
 import type { Corridor } from '@/services/station/stationFacts';
 import { formatDuration } from '@/utils/format';
 

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { MS_PER_MINUTE, SECONDS_PER_MINUTE } from '@/constants/timeUnits';
 import type { MetroNetwork } from '@/models/network';
 import type { RideStep, RouteLeg, RouteResult, WalkStep } from '@/models/route';
 import type { ClockTime } from '@/models/schedule';
@@ -24,7 +25,7 @@ interface RideTexts extends StepTexts {
 }
 
 function roundUpToMinutes(seconds: number): number {
-  return Math.ceil(seconds / 60);
+  return Math.ceil(seconds / SECONDS_PER_MINUTE);
 }
 
 /** Returns the network's clock time `offsetSeconds` after the departure, rounded up. */
@@ -33,7 +34,9 @@ export function getOffsetClockTime(
   route: RouteResult,
   offsetSeconds: number,
 ): ClockTime {
-  const instant = new Date(route.departAt.getTime() + roundUpToMinutes(offsetSeconds) * 60_000);
+  const instant = new Date(
+    route.departAt.getTime() + roundUpToMinutes(offsetSeconds) * MS_PER_MINUTE,
+  );
   return getZonedDateTime(instant, network.meta.timeZone).time;
 }
 

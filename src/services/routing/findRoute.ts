@@ -1,6 +1,6 @@
+import { SECONDS_PER_MINUTE } from '@/constants/timeUnits';
 import type { MetroNetwork } from '@/models/network';
 import type { RouteLeg, RouteResult, RouteTransfer } from '@/models/route';
-import { SECONDS_PER_MINUTE } from '@/services/schedule/timeUnits';
 import { addSeconds } from '@/services/schedule/zonedTime';
 
 import { createPathRules } from './pathRules';

@@ -1,7 +1,7 @@
+import { SECONDS_PER_MINUTE } from '@/constants/timeUnits';
 import type { MetroNetwork } from '@/models/network';
 import type { RouteResult } from '@/models/route';
 import type { LatestDeparture } from '@/models/trip';
-import { SECONDS_PER_MINUTE } from '@/services/schedule/timeUnits';
 import { addSeconds } from '@/services/schedule/zonedTime';
 
 import { findLimitingClosures } from './closureImpact';

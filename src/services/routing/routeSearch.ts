@@ -1,10 +1,11 @@
+import { SECONDS_PER_MINUTE } from '@/constants/timeUnits';
 import type { LineId } from '@/models/identifiers';
 import type { MetroNetwork } from '@/models/network';
 import type { TripQuery } from '@/models/trip';
 import { findHeadway } from '@/services/schedule/headways';
 import { getOpeningStatus, type OpeningStatus } from '@/services/schedule/openingHours';
 import { getServiceTime } from '@/services/schedule/serviceDay';
-import { MS_PER_MINUTE, SECONDS_PER_MINUTE } from '@/services/schedule/timeUnits';
+import { truncateToMinute } from '@/services/schedule/truncateToMinute';
 import { getElapsedSeconds } from '@/services/schedule/zonedTime';
 
 import { type ClosureWindow, getClosureWindows } from './closureWindows';
@@ -26,7 +27,7 @@ export interface RouteSearch extends TripQuery {
  * the minute. Outside opening hours, the closures are those of a trip at the next opening.
  */
 export function createRouteSearch(network: MetroNetwork, query: TripQuery): RouteSearch {
-  const departAt = new Date(Math.floor(query.departAt.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE);
+  const departAt = new Date(truncateToMinute(query.departAt.getTime()));
   const serviceTime = getServiceTime(network, departAt);
   const openingStatus = getOpeningStatus(network, departAt);
   const getWaitSeconds = (lineId: LineId): number =>

@@ -1,5 +1,5 @@
+import { SECONDS_PER_MINUTE } from '@/constants/timeUnits';
 import type { RideStep, RouteResult, RouteStep, RouteTransfer } from '@/models/route';
-import { SECONDS_PER_MINUTE } from '@/services/schedule/timeUnits';
 
 /** Interleaves the rides and the walks of `route` in travel order, with their offsets. */
 export function getRouteSteps(route: RouteResult): RouteStep[] {

@@ -1,10 +1,10 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/constants/timeUnits';
 import type { MetroNetwork } from '@/models/network';
 import type { CalendarDate, ClockTime, DayType } from '@/models/schedule';
 
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './timeUnits';
 import { addDays, getInstant, getZonedDateTime } from './zonedTime';
 
-const SERVICE_DAY_START_MINUTES = 4 * MINUTES_PER_HOUR;
+export const SERVICE_DAY_START_MINUTES = 4 * MINUTES_PER_HOUR;
 const FRIDAY = 5;
 const SATURDAY = 6;
 const SUNDAY = 7;

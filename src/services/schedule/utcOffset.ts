@@ -1,4 +1,6 @@
-import { HOURS_PER_DAY, MS_PER_DAY, MS_PER_MINUTE } from './timeUnits';
+import { HOURS_PER_DAY, MS_PER_DAY } from '@/constants/timeUnits';
+
+import { truncateToMinute } from './truncateToMinute';
 
 interface ZoneCache {
   formatter: Intl.DateTimeFormat;
@@ -31,7 +33,7 @@ function readOffsetMs({ formatter }: ZoneCache, epochMs: number): number {
   // relies on the en-US field order instead. With `hour12: false`, midnight may be hour 24.
   const [month, day, year, hour, minute] = formatter.format(epochMs).split(/\D+/).map(Number);
   const localMs = Date.UTC(year, month - 1, day, hour % HOURS_PER_DAY, minute);
-  return localMs - Math.floor(epochMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+  return localMs - truncateToMinute(epochMs);
 }
 
 function getDayStartOffsetMs(cache: ZoneCache, dayIndex: number): number {

@@ -1,6 +1,6 @@
+import { MS_PER_DAY, MS_PER_SECOND } from '@/constants/timeUnits';
 import type { CalendarDate, ClockTime } from '@/models/schedule';
 
-import { MS_PER_DAY, MS_PER_SECOND } from './timeUnits';
 import { getUtcOffsetMs } from './utcOffset';
 
 /** Returns the date and the clock time in `timeZone`, truncated to the minute. */

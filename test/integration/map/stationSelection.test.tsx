@@ -15,6 +15,7 @@ import {
   selectMapStyle,
 } from '../../support/mapActions';
 import { planRoute } from '../../support/routeActions';
+import { typeQuery } from '../../support/searchActions';
 import { pressButton } from '../../support/userActions';
 
 const WINDOW_HEIGHT = 844;
@@ -34,7 +35,7 @@ async function openSheet(stationId) {
 
 async function pinStation(name) {
   await pressButton('Find a station');
-  await fireEventAsync.changeText(await screen.findByRole('searchbox'), name);
+  await typeQuery(name);
   await pressMapButton(new RegExp(`^${name},`));
 }
 

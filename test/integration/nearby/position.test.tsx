@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeLocationProvider } from '../../fakes/fakeLocationProvider';
+import { deferNextFix } from '../../support/deferNextFix';
 import { BILBAO, getNearbyNames, renderNearbyTab } from '../../support/nearbyList';
 import { openTab, pressButton } from '../../support/userActions';
 
@@ -10,13 +11,6 @@ function pullToRefresh() {
   return act(async () => {
     void screen.getByTestId('nearby-list').props.refreshControl.props.onRefresh();
   });
-}
-
-/** Makes the next fix pending. Returns the function that delivers it. */
-function deferNextFix(location) {
-  let resolveFix;
-  location.getPosition.mockReturnValueOnce(new Promise((resolve) => (resolveFix = resolve)));
-  return (position) => act(async () => resolveFix(position));
 }
 
 test('shows a loading state until the fix arrives', async () => {

@@ -4,6 +4,7 @@ import { getResultKey } from '@/services/search/searchResult';
 import { searchStations } from '@/services/search/searchStations';
 
 import { loadBundledNetwork } from '../../../scripts/database/bundledDatabase';
+import { listPrefixes } from '../../support/listPrefixes';
 import { listSingleEdits } from '../../support/singleEdits';
 
 const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 300 };
@@ -16,9 +17,6 @@ beforeAll(async () => {
 
 const searchNames = (query) =>
   searchStations(network, query).map(({ landmark, station }) => (landmark ?? station).name);
-
-const listPrefixes = (text, minLength) =>
-  [...text].map((_, index) => text.slice(0, index + 1)).slice(minLength - 1);
 
 describe.each([
   [

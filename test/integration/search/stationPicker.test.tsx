@@ -1,7 +1,8 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeLocationProvider } from '../../fakes/fakeLocationProvider';
 import { createStorageWithFavourites } from '../../fixtures/storedFavourites';
+import { deferNextFix } from '../../support/deferNextFix';
 import { BERNABEU } from '../../support/nearbyList';
 import { renderApp } from '../../support/renderApp';
 import { planRoute } from '../../support/routeActions';
@@ -135,13 +136,12 @@ describe('"Nearest station"', () => {
       storage: createStorageWithFavourites(['lago']),
     });
     const position = await location.getPosition();
-    let resolvePosition;
-    location.getPosition.mockReturnValue(new Promise((resolve) => (resolvePosition = resolve)));
+    const deliverFix = deferNextFix(location);
     await pressButton(/^Nearest station/);
     expect(screen.getByRole('button', { name: /^Nearest station/ })).toBeBusy();
     await pressButton(/^Lago,/);
 
-    await act(async () => resolvePosition(position));
+    await deliverFix(position);
 
     expect(getField('origin')).toHaveAccessibleName(/Lago/);
   });

@@ -5,7 +5,7 @@ import { createFakeLocationProvider } from '../../fakes/fakeLocationProvider';
 const POSITION = { lat: 40.42, lon: -3.7, accuracyMetres: 15 };
 
 function resolveAfter(delayMs, value) {
-  return () => new Promise<never>((resolve) => setTimeout(resolve, delayMs, value));
+  return () => new Promise((resolve) => setTimeout(resolve, delayMs, value));
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -43,7 +43,7 @@ test('gives no headway at a closed station', () => {
   ]);
 });
 
-test('keeps the headway of a line that is closed in one direction only', () => {
+test('keeps the headway of a line that is closed on one side of the station only', () => {
   const closures = [{ scope: 'segments', lineId: '1', stationIds: ['centre', 'east'] }];
 
   expect(getHeadways({ closures })).toEqual([3.5, 6]);
