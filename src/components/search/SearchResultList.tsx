@@ -12,6 +12,9 @@ import { RowIcon } from './RowIcon';
 import { SearchMessage } from './SearchMessage';
 import { StationRow } from './StationRow';
 
+/** In points. The next keystroke usually replaces the rows below the screen before they are seen. */
+const DRAW_DISTANCE = 60;
+
 interface SearchResultRowProps {
   result: SearchResult;
   onSelect(stationId: StationId): void;
@@ -59,6 +62,7 @@ export function SearchResultList({ results, onSelect }: SearchResultListProps): 
     <CardList
       ref={listRef}
       data={results}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getResultKey}
       // FlashList throws when a pooled cell's index is past the end of a shorter result list.
       maxItemsInRecyclePool={0}
