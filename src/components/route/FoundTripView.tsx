@@ -26,7 +26,7 @@ export function FoundTripView({ trip, selectedOption }: FoundTripViewProps): Rea
   const { t } = useTranslation();
   const network = useNetwork();
   const stepFree = useSettingsStore((state) => state.stepFree);
-  const { route, fare, unconfirmedClosures } = selectedOption;
+  const { route, fare, lastTrainWarnings, unconfirmedClosures } = selectedOption;
   const startAt = trip.nextOpeningAt ?? route.departAt;
   const origin = getStation(network, route.originId);
   const destination = getStation(network, route.destinationId);
@@ -36,6 +36,9 @@ export function FoundTripView({ trip, selectedOption }: FoundTripViewProps): Rea
   const avoidedClosures = trip.avoidedClosures.filter(
     (closure) => !unconfirmedClosures.includes(closure),
   );
+  const lastTrainNotice = <LastTrainNotice trip={trip} option={selectedOption} />;
+  // Two banners would push the first leg off the screen, and a closure matters more.
+  const isLastTrainNoticeFirst = lastTrainWarnings.length > 0 || unconfirmedClosures.length === 0;
 
   return (
     <>
@@ -44,7 +47,7 @@ export function FoundTripView({ trip, selectedOption }: FoundTripViewProps): Rea
         <RouteAlternatives options={trip.options} selectedOption={selectedOption} />
       )}
       <RouteSummary option={selectedOption} />
-      <LastTrainNotice trip={trip} option={selectedOption} />
+      {isLastTrainNoticeFirst && lastTrainNotice}
       <ClosureNotices
         startAt={startAt}
         closures={unconfirmedClosures}
@@ -59,6 +62,7 @@ export function FoundTripView({ trip, selectedOption }: FoundTripViewProps): Rea
         />
       ))}
       <RouteTimeline option={selectedOption} />
+      {!isLastTrainNoticeFirst && lastTrainNotice}
       <ClosureNotices
         startAt={startAt}
         closures={avoidedClosures}

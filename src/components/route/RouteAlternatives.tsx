@@ -8,7 +8,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useNetwork } from '@/contexts/networkContext';
 import { useTripStore } from '@/contexts/storesContext';
 import { createStylesHook } from '@/hooks/useTheme';
-import type { TripOption } from '@/models/trip';
+import type { TripOption, TripOptionKind } from '@/models/trip';
 import { describeRoute } from '@/services/itinerary/describeRoute';
 
 import { RouteLineSequence } from './RouteLineSequence';
@@ -18,37 +18,35 @@ interface RouteAlternativesProps {
   selectedOption: TripOption;
 }
 
+/** A route of any kind may also depend on unconfirmed works having ended. */
+function getLabelKinds({ kind, unconfirmedClosures }: TripOption): TripOptionKind[] {
+  return kind !== 'if_reopened' && unconfirmedClosures.length > 0 ? [kind, 'if_reopened'] : [kind];
+}
+
 /** Itinerary cards that select which route the timeline and the map show. */
 export function RouteAlternatives({ options, selectedOption }: RouteAlternativesProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const network = useNetwork();
   const selectOption = useTripStore((state) => state.selectOption);
-
-  function getTitle({ kind, unconfirmedClosures }: TripOption): string {
-    const title = t(`route.options.${kind}`);
-    const needsCondition = kind !== 'if_reopened' && unconfirmedClosures.length > 0;
-    return needsCondition ? t('route.options.conditional', { title }) : title;
-  }
-
   return (
     <View role="radiogroup" aria-label={t('route.options.label')} style={styles.row}>
       {options.map((option) => {
         const isSelected = option === selectedOption;
-        const title = getTitle(option);
+        const labels = getLabelKinds(option).map((kind) => t(`route.options.${kind}`));
         const { duration, transfers } = describeRoute(network, option.route, t);
         return (
           <AppPressable
             key={option.kind}
             role="radio"
             aria-checked={isSelected}
-            aria-label={`${title}, ${duration}, ${transfers}`}
+            aria-label={[...labels, duration, transfers].join(', ')}
             onPress={() => selectOption(option.kind)}
             style={[styles.card, isSelected && styles.selectedCard]}
           >
             <View>
               <AppText variant="caption" colour={isSelected ? 'accent' : 'textSecondary'}>
-                {title}
+                {labels.join('\n')}
               </AppText>
               <AppText variant="bodyStrong">{duration}</AppText>
             </View>

@@ -52,7 +52,6 @@ export const route = {
     fewest_transfers: 'Fewest transfers',
     if_reopened: 'If reopened',
     last_connection: 'Still connects',
-    conditional: '{{title}}, if reopened',
   },
   leg: {
     towards: 'Towards {{station}}',

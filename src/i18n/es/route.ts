@@ -54,7 +54,6 @@ export const route: typeof english = {
     fewest_transfers: 'Menos transbordos',
     if_reopened: 'Si ha reabierto',
     last_connection: 'Llegas a tiempo',
-    conditional: '{{title}}, si ha reabierto',
   },
   leg: {
     towards: 'Dirección {{station}}',

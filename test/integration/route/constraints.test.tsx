@@ -126,7 +126,7 @@ describe('closures', () => {
 
     await planRoute("O'Donnell", 'Lavapiés');
 
-    expect(screen.getByRole('radio', { name: /^Fewest transfers, if reopened/ })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^Fewest transfers, If reopened/ })).toBeOnTheScreen();
   });
 
   test('a closed station is not reported as a lack of step-free access', async () => {
