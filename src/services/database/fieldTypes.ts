@@ -20,6 +20,17 @@ export interface FieldType<Value = unknown> {
   decode(row: Row, columnNames: string[]): unknown;
 }
 
+/** For the fields that hold most of the dataset's values: one predicate is faster than a pipe. */
+function createPredicateSchema<Value>(
+  expected: string,
+  isValid: (value: unknown) => boolean,
+): FieldType<Value>['schema'] {
+  return v.custom<Value>(
+    isValid,
+    ({ received }) => `Invalid value: Expected ${expected} but received ${received}`,
+  );
+}
+
 function defineScalar<Value extends SqlValue>(
   sqlType: FieldType['sqlType'],
   schema: FieldType<Value>['schema'],
@@ -52,7 +63,13 @@ export function defineInteger(min: number, max: number): FieldType<number> {
 }
 
 export function defineReal(min: number, max: number): FieldType<number> {
-  return defineScalar('REAL', v.pipe(v.number(), v.minValue(min), v.maxValue(max)));
+  return defineScalar(
+    'REAL',
+    createPredicateSchema<number>(
+      `a number from ${min} to ${max}`,
+      (value) => typeof value === 'number' && value >= min && value <= max,
+    ),
+  );
 }
 
 export function defineEnum<Value extends string>(values: readonly Value[]): FieldType<Value> {
@@ -75,7 +92,6 @@ export function defineNullable<Value>(type: FieldType<Value>): FieldType<Value |
   };
 }
 
-// Paths hold most of the dataset's numbers, and one predicate is faster than a schema per number.
 function isPath(value: unknown): boolean {
   return (
     Array.isArray(value) &&
@@ -85,7 +101,13 @@ function isPath(value: unknown): boolean {
 }
 
 export const ANY_TEXT = defineScalar('TEXT', v.string());
-export const TEXT = defineScalar('TEXT', v.pipe(v.string(), v.nonEmpty()));
+export const TEXT = defineScalar(
+  'TEXT',
+  createPredicateSchema<string>(
+    'a non-empty string',
+    (value) => typeof value === 'string' && value !== '',
+  ),
+);
 export const COLOUR = definePattern(/^#[\dA-F]{6}$/i);
 export const CLOCK_TIME = definePattern(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const CALENDAR_DATE = defineScalar(
@@ -99,7 +121,7 @@ export const CALENDAR_DATE = defineScalar(
   ),
 );
 export const PATH = defineJson(
-  v.custom<MapSegment['points']>(isPath, 'Invalid path: Expected at least 2 finite [x, y] points'),
+  createPredicateSchema<MapSegment['points']>('at least 2 finite [x, y] points', isPath),
 );
 
 export const BOOLEAN: FieldType<boolean> = {
@@ -121,10 +143,13 @@ export const LOCALIZED_TEXT: FieldType<LocalizedText> = {
   decode: (row, columnNames) => ({ en: row[columnNames[0]], es: row[columnNames[1]] }),
 };
 
-const BOX_LENGTH_SCHEMA = v.pipe(v.number(), v.gtValue(0));
+function isBox(value: unknown): boolean {
+  const { x, y, w, h } = value as Box;
+  return [x, y, w, h].every(Number.isFinite) && w > 0 && h > 0;
+}
 
 export const LABEL_BOX: FieldType<Box> = {
-  schema: v.object({ x: v.number(), y: v.number(), w: BOX_LENGTH_SCHEMA, h: BOX_LENGTH_SCHEMA }),
+  schema: createPredicateSchema('a finite box with w > 0 and h > 0', isBox),
   sqlType: 'REAL',
   getColumnNames: () => ['label_x', 'label_y', 'label_w', 'label_h'],
   encode: ({ x, y, w, h }) => [x, y, w, h],

@@ -76,7 +76,11 @@ test.each([
   ['a missing table', 'DROP TABLE headway', /no such table: headway/],
   ['a missing column', 'ALTER TABLE line_stop DROP COLUMN branch', /field branch/],
   ['a missing data version', 'DELETE FROM data_meta', /data_meta has 0 rows; expected 1/],
-  ['text in a numeric column', "UPDATE station SET lat = 'north'", /field lat: .*Expected number/],
+  [
+    'text in a numeric column',
+    "UPDATE station SET lat = 'north'",
+    /field lat: .*Expected a number/,
+  ],
   ['a flag other than 0 or 1', 'UPDATE line SET is_circular = 2', /Expected boolean/],
   ['malformed JSON', "UPDATE station SET features = '['", /JSON/],
   [
