@@ -1,10 +1,9 @@
 import RBush from 'rbush';
 
 import type { Point } from '@/models/map';
-import { clampValue, getDistance } from '@/services/map/boxGeometry';
+import { clampValue, getDistance, toBounds } from '@/services/map/boxGeometry';
 
 import type { LayoutNode } from '../layout/mapLayout';
-import { toBounds } from '../layout/obstacleIndex';
 import { createCentredBox, findNearestIndex, getMeanPoint } from '../layout/pointGeometry';
 
 const ITERATION_COUNT = 4;

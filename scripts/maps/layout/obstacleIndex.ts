@@ -1,6 +1,7 @@
 import RBush, { type BBox } from 'rbush';
 
 import type { Box, Point } from '@/models/map';
+import { toBounds } from '@/services/map/boxGeometry';
 import { resamplePolyline } from '@/services/map/resamplePolyline';
 
 import { getBadgeBox, type Marker, type NetworkGeometry } from './networkGeometry';
@@ -26,10 +27,6 @@ const CIRCLE_BOX_RATIOS = [
   [0.8, 0.8],
   [0.5, 1],
 ];
-
-export function toBounds({ x, y, w, h }: Box): BBox {
-  return { minX: x, minY: y, maxX: x + w, maxY: y + h };
-}
 
 /** Approximates a round-capped stroke of `width` along `points` with axis-aligned boxes. */
 export function getStrokeBoxes(points: readonly Point[], width: number): Box[] {

@@ -1,3 +1,5 @@
+import type { BBox } from 'rbush';
+
 import type { Box, Point } from '@/models/map';
 
 export function getBoxCentre(box: Box): Point {
@@ -10,6 +12,11 @@ export function getBoxCorners(box: Box): Point[] {
     { x: box.x, y: box.y },
     { x: box.x + box.w, y: box.y + box.h },
   ];
+}
+
+/** Converts `box` to the form that an R-tree takes. */
+export function toBounds({ x, y, w, h }: Box): BBox {
+  return { minX: x, minY: y, maxX: x + w, maxY: y + h };
 }
 
 /** `points` must not be empty. */

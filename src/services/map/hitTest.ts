@@ -1,13 +1,34 @@
+import RBush, { type BBox } from 'rbush';
+
 import type { Point } from '@/models/map';
 import type { MapImageSet } from '@/models/mapImages';
+import { memoizeByReference } from '@/utils/memoize';
 
-import { clampPoint, containsPoint, getDistance } from './boxGeometry';
+import {
+  clampPoint,
+  containsPoint,
+  expandBox,
+  getBoundingBox,
+  getBoxCorners,
+  getDistance,
+  toBounds,
+} from './boxGeometry';
 import type { MapStation } from './mapGeometry';
 
 /** In screen points, at every scale. */
 const HIT_RADIUS = 24;
 
 type HitTestMetrics = Pick<MapImageSet, 'stopRadius' | 'minLabelScale'>;
+
+/** Indexes each station by the box around its marker and its label. */
+const getStationIndex = memoizeByReference((stations: readonly MapStation[]) =>
+  new RBush<BBox & { station: MapStation }>().load(
+    stations.map((station) => {
+      const corners = [station.stopsBox, station.labelBox].flatMap(getBoxCorners);
+      return { ...toBounds(getBoundingBox(corners)), station };
+    }),
+  ),
+);
 
 /** Returns the station whose marker is nearest to `mapPoint`. `stations` must not be empty. */
 export function findNearestMapStation(
@@ -34,13 +55,23 @@ export function findPressedStation(
   mapPoint: Point,
   scale: number,
 ): MapStation | null {
-  const nearest = findNearestMapStation(stations, mapPoint);
+  const searchBox = expandBox(
+    { ...mapPoint, w: 0, h: 0 },
+    Math.max(stopRadius, HIT_RADIUS / scale),
+  );
+  const candidates = getStationIndex(stations)
+    .search(toBounds(searchBox))
+    .map(({ station }) => station);
+  if (candidates.length === 0) {
+    return null;
+  }
+  const nearest = findNearestMapStation(candidates, mapPoint);
   if (nearest.distance <= stopRadius) {
     return nearest.station;
   }
   const labelledStation =
     scale >= minLabelScale
-      ? stations.find((station) => containsPoint(station.labelBox, mapPoint))
+      ? candidates.find((station) => containsPoint(station.labelBox, mapPoint))
       : undefined;
   return labelledStation ?? (nearest.distance * scale <= HIT_RADIUS ? nearest.station : null);
 }
