@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 
 import { useNetwork } from '@/contexts/networkContext';
-import { useNow } from '@/contexts/NowProvider';
 import type { StationId } from '@/models/identifiers';
-import { getClosureWindows } from '@/services/routing/closureWindows';
+import { getDepartureClosureWindows } from '@/services/routing/closureWindows';
+import { getOpeningStatus } from '@/services/schedule/openingHours';
 import { getStationStatus, type StationStatus } from '@/services/station/stationStatus';
 
-/** Returns a function that gives a station's status in the current minute. */
-export function useGetStationStatus(): (stationId: StationId) => StationStatus {
+/** Returns a function that gives a station's status for a departure at `departAt`. */
+export function useGetStationStatus(departAt: Date): (stationId: StationId) => StationStatus {
   const network = useNetwork();
-  const now = useNow();
   return useMemo(() => {
-    const windows = getClosureWindows(network, now);
+    const openingStatus = getOpeningStatus(network, departAt);
+    const windows = getDepartureClosureWindows(network, departAt, openingStatus);
     return (stationId) => getStationStatus(network, stationId, windows);
-  }, [network, now]);
+  }, [departAt, network]);
 }

@@ -12,6 +12,7 @@ import {
 import { findNearestStation, type NearbyStation } from '@/services/nearby/nearbyStations';
 import { isStepFree } from '@/services/network/networkQueries';
 
+import { useDepartAt } from './useDepartAt';
 import { useGetStationStatus } from './useGetStationStatus';
 
 interface NearestStationRequest {
@@ -21,15 +22,15 @@ interface NearestStationRequest {
 }
 
 /**
- * Finds on request the nearest station that is open, and step-free when that setting is on. A fix
- * that arrives after unmounting is discarded.
+ * Finds on request the nearest station that is open at the trip's departure, and step-free when
+ * that setting is on. A fix that arrives after unmounting is discarded.
  */
 export function useNearestStation(
   onFound: (nearest: NearbyStation, isApproximate: boolean) => void,
 ): NearestStationRequest {
   const network = useNetwork();
   const { location } = useServices();
-  const getStationStatus = useGetStationStatus();
+  const getStationStatus = useGetStationStatus(useDepartAt());
   const stepFree = useSettingsStore((state) => state.stepFree);
   const [status, setStatus] = useState<NearestStationRequest['status']>('idle');
   const isPendingRef = useRef(false);

@@ -9,6 +9,7 @@ import { Icon } from '@/components/common/Icon';
 import { LineBadgeList } from '@/components/common/LineBadgeList';
 import { IconLabel } from '@/components/station/IconLabel';
 import { SPACING } from '@/constants/theme';
+import { useNow } from '@/contexts/NowProvider';
 import { useDescribeStation } from '@/hooks/useDescribeStation';
 import { useGetStationStatus } from '@/hooks/useGetStationStatus';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -30,7 +31,7 @@ export const NearbyStationCard = memo(function NearbyStationCard({
   const describeStation = useDescribeStation();
   const isLargeText = useIsLargeText();
   const distance = formatDistance(distanceMetres, useLanguage());
-  const getStationStatus = useGetStationStatus();
+  const getStationStatus = useGetStationStatus(useNow());
   const status = getStationStatus(station.id);
   const closure = status === 'open' ? null : t(`nearby.stationStatus.${status}`);
   return (

@@ -2,6 +2,7 @@ import type { StationId } from '@/models/identifiers';
 import type { MetroNetwork } from '@/models/network';
 import type { ClockTime, Closure } from '@/models/schedule';
 import { appliesOnDate, getClosureStatus } from '@/services/schedule/closures';
+import type { OpeningStatus } from '@/services/schedule/openingHours';
 import { getServiceInstant, getServiceTime } from '@/services/schedule/serviceDay';
 import { getElapsedSeconds } from '@/services/schedule/zonedTime';
 
@@ -28,6 +29,15 @@ export function getClosureWindows(network: MetroNetwork, startAt: Date): Closure
       fromSeconds: closure.fromTime ? getOffsetSeconds(closure.fromTime) : -Infinity,
       toSeconds: closure.toTime ? getOffsetSeconds(closure.toTime) : Infinity,
     }));
+}
+
+/** Returns the windows from `departAt`, or from the next opening when the network is closed. */
+export function getDepartureClosureWindows(
+  network: MetroNetwork,
+  departAt: Date,
+  openingStatus: OpeningStatus,
+): ClosureWindow[] {
+  return getClosureWindows(network, openingStatus.isOpen ? departAt : openingStatus.opensAt);
 }
 
 export function isStationClosed(

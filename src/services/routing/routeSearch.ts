@@ -8,7 +8,7 @@ import { getServiceTime } from '@/services/schedule/serviceDay';
 import { truncateToMinute } from '@/services/schedule/truncateToMinute';
 import { getElapsedSeconds } from '@/services/schedule/zonedTime';
 
-import { type ClosureWindow, getClosureWindows } from './closureWindows';
+import { type ClosureWindow, getDepartureClosureWindows } from './closureWindows';
 
 /** A query with the schedule of its departure. An alternative route overrides some of the fields. */
 export interface RouteSearch extends TripQuery {
@@ -37,10 +37,7 @@ export function createRouteSearch(network: MetroNetwork, query: TripQuery): Rout
     departAt,
     objective: 'fastest',
     enforcesLastTrains: false,
-    closureWindows: getClosureWindows(
-      network,
-      openingStatus.isOpen ? departAt : openingStatus.opensAt,
-    ),
+    closureWindows: getDepartureClosureWindows(network, departAt, openingStatus),
     waitSecondsByLineId: new Map(network.lines.map(({ id }) => [id, getWaitSeconds(id)])),
     openingStatus,
     closingSeconds: openingStatus.isOpen

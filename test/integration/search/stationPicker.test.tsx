@@ -5,7 +5,7 @@ import { createStorageWithFavourites } from '../../fixtures/storedFavourites';
 import { deferNextFix } from '../../support/deferNextFix';
 import { BERNABEU } from '../../support/nearbyList';
 import { renderApp } from '../../support/renderApp';
-import { planRoute } from '../../support/routeActions';
+import { planRoute, setDeparture } from '../../support/routeActions';
 import { getRowNames, typeQuery } from '../../support/searchActions';
 import { openTab, pressButton, pressControl } from '../../support/userActions';
 
@@ -87,6 +87,22 @@ describe('"Nearest station"', () => {
     await pressButton(/^Nearest station/);
 
     expect(getField('origin')).toHaveAccessibleName(/Cuzco/);
+  });
+
+  test.each([
+    ['the next morning', '2027-01-13T08:00+01:00'],
+    ['after closing time', '2027-01-13T02:00+01:00'],
+  ])('ignores the evening works for a departure %s', async (_name, departure) => {
+    const atUsera = { lat: 40.3871, lon: -3.7069, accuracyMetres: 15 };
+    const location = createFakeLocationProvider({ position: atUsera });
+    await renderApp({ now: '2027-01-12T23:30+01:00', location });
+    await openTab('Route');
+    await setDeparture(departure);
+    await fireEventAsync.press(getField('origin'));
+
+    await pressButton(/^Nearest station/);
+
+    expect(getField('origin')).toHaveAccessibleName(/Usera/);
   });
 
   test('is step-free when that option is on', async () => {
